@@ -1,0 +1,11 @@
+import { normalizeSearchText } from '../text.js';
+
+test.each([
+  ['José', 'jose'],
+  ['Işık', 'isik'],
+  ['İPEK', 'ipek'],
+  ['Søren Weiß', 'soren weiss'],
+  ['Łukasz', 'lukasz'],
+])('normalizeSearchText turns %s into %s', (text, expectedText) => {
+  expect(normalizeSearchText(text)).toBe(expectedText);
+});
