@@ -1,0 +1,34 @@
+const PREMIUM_PRODUCT = { productId: 'stayline_premium', priceText: '€29.99' };
+
+/** Billing that answers with `buyStatus` or `restoreStatus` after `delayMs`. */
+export function createFakeBilling({
+  product = PREMIUM_PRODUCT,
+  buyStatus = 'purchased',
+  restoreStatus = 'notFound',
+  delayMs = 0,
+} = {}) {
+  async function resolveResult(status) {
+    if (billing.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, billing.delayMs));
+    return status === 'purchased' ? { status, productId: PREMIUM_PRODUCT.productId } : { status };
+  }
+
+  const billing = {
+    product,
+    buyStatus,
+    restoreStatus,
+    delayMs,
+    buyCount: 0,
+    restoreCount: 0,
+    getProduct: async () => billing.product,
+    buy() {
+      billing.buyCount += 1;
+      if (billing.buyStatus === 'purchased') billing.restoreStatus = 'purchased';
+      return resolveResult(billing.buyStatus);
+    },
+    restore() {
+      billing.restoreCount += 1;
+      return resolveResult(billing.restoreStatus);
+    },
+  };
+  return billing;
+}
