@@ -1,0 +1,98 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const CHANNEL_ID = 'reminders';
+const REMINDER_KINDS = ['checkIn', 'checkOut'];
+
+/** Scheduling with an identifier that is in use replaces that notification. */
+function getSystemId(reservationId, kind) {
+  return `${reservationId}:${kind}`;
+}
+
+async function createAndroidChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Check-in and check-out reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function getPermission() {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  // Android 13 and later report the status `denied` before the first prompt.
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function requestPermission() {
+  // Android 13 shows the prompt only after a channel exists.
+  await createAndroidChannel();
+  const { status } = await Notifications.requestPermissionsAsync();
+  return status;
+}
+
+async function schedule(reservationId, kind, fireAt, { title, body }) {
+  if (fireAt.getTime() <= Date.now()) return 'skipped';
+  if ((await getPermission()) !== 'granted') return 'denied';
+  await createAndroidChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: getSystemId(reservationId, kind),
+    // iOS lists a date trigger as a relative interval, so `data` carries the absolute time.
+    content: {
+      title,
+      body,
+      sound: true,
+      data: { reservationId, kind, fireAt: fireAt.toISOString() },
+    },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: fireAt,
+      channelId: CHANNEL_ID,
+    },
+  });
+  return 'scheduled';
+}
+
+async function cancel(reservationId) {
+  for (const kind of REMINDER_KINDS) {
+    await Notifications.cancelScheduledNotificationAsync(getSystemId(reservationId, kind));
+  }
+}
+
+async function list() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content: { title, body, data } }) => ({
+    reservationId: data.reservationId,
+    kind: data.kind,
+    fireAt: new Date(data.fireAt),
+    systemId: identifier,
+    title,
+    body,
+  }));
+}
+
+function subscribeToTaps(listener) {
+  function handleResponse(response) {
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data.reservationId);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  // The tap that launched the app arrived before any listener existed.
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createScheduler() {
+  // Without a handler, a reminder that fires in the foreground is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  return { schedule, cancel, list, getPermission, requestPermission, subscribeToTaps };
+}
