@@ -1,0 +1,14 @@
+from django.urls import path
+
+from accounts import views
+
+urlpatterns = [
+    path("auth/register", views.RegistrationView.as_view()),
+    path("auth/login", views.LoginView.as_view()),
+    path("auth/refresh", views.TokenRefreshView.as_view()),
+    path("auth/logout", views.LogoutView.as_view()),
+    path("auth/password-reset", views.PasswordResetView.as_view()),
+    path("auth/password-reset/confirm", views.PasswordResetConfirmationView.as_view()),
+    path("auth/password-change", views.PasswordChangeView.as_view()),
+    path("auth/account-deletion", views.AccountDeletionView.as_view()),
+]

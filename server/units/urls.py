@@ -1,0 +1,5 @@
+from django.urls import path
+
+from units.views import unit_view
+
+urlpatterns = [path("units/<str:id>", unit_view)]
