@@ -35,7 +35,6 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'formatRange' },
   { property: 'formatToParts' },
-  { property: 'toArray' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Intl', property: 'PluralRules' },
@@ -46,7 +45,7 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ];
 
 const ITERATOR_HELPER_SELECTOR =
-  'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop)$/]' +
+  'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop|toArray)$/]' +
   '[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]';
 
 module.exports = defineConfig([

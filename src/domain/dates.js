@@ -10,6 +10,8 @@ import { addMonths as addMonthsToLocalDate } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { MAX_DATE, MIN_DATE } from './limits.js';
+
 export const MILLISECONDS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 const EPOCH_WEEKDAY = 4;
@@ -81,6 +83,14 @@ export function getFirstDate(month) {
 
 export function shiftMonth(month, monthCount) {
   return getMonth(addMonths(getFirstDate(month), monthCount));
+}
+
+/** Returns the month nearest to `month` that lies between `MIN_DATE` and `MAX_DATE`. */
+export function clampMonth(month) {
+  if (month < getMonth(MIN_DATE)) {
+    return getMonth(MIN_DATE);
+  }
+  return month > getMonth(MAX_DATE) ? getMonth(MAX_DATE) : month;
 }
 
 export function countDaysInMonth(month) {

@@ -39,3 +39,21 @@ export function findUnitByName(units, name) {
 export function getNextSortOrder(units) {
   return Math.max(-1, ...units.map((unit) => unit.sortOrder)) + 1;
 }
+
+/** Returns "€80.00 a night · Sleeps 2", or the parts of it that `unit` has. */
+export function describeUnitOffer({ defaultNightlyFeeCents, maxGuestCount }, { formatMoney }) {
+  return [
+    defaultNightlyFeeCents !== null && `${formatMoney(defaultNightlyFeeCents)} a night`,
+    maxGuestCount !== null && `Sleeps ${maxGuestCount}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Returns the ids of `units` after the one at `fromIndex` has moved to `toIndex`. */
+export function listReorderedUnitIds(units, fromIndex, toIndex) {
+  const unitIds = units.map((unit) => unit.id);
+  const [movedId] = unitIds.splice(fromIndex, 1);
+  unitIds.splice(toIndex, 0, movedId);
+  return unitIds;
+}

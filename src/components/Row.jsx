@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../styles/theme.js';
+import AppText from './AppText.jsx';
+import Icon from './Icon.jsx';
+import IconTile from './IconTile.jsx';
+import Touchable from './Touchable.jsx';
+
+/** A row of a `RowGroup`. With `onPress` it is a button, and `trailing` defaults to a chevron. */
+export default function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  onPress,
+  leading = icon && <IconTile icon={icon} tone={tone} />,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="secondary" />,
+  ...containerProps
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container style={styles.row} onPress={onPress} {...containerProps}>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="option" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {Boolean(value) && (
+        <AppText color="secondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, paddingVertical: 2 },
+  value: { maxWidth: '45%' },
+});
