@@ -1,6 +1,6 @@
-import { useFormatter } from '../contexts/LocaleContext.jsx';
 import AppText from './AppText.jsx';
 import TextField from './TextField.jsx';
+import { useFormatter } from '../contexts/LocaleContext.jsx';
 
 /** A `TextField` for money. Validate it with `optionalAmountSchema`. */
 export default function AmountField(textFieldProps) {

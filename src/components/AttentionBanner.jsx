@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import Banner from './Banner.jsx';
 import { useFormatter } from '../contexts/LocaleContext.jsx';
 import { useAttentionItems } from '../hooks/useAttentionItems.js';
-import Banner from './Banner.jsx';
 
 export default function AttentionBanner() {
   const navigation = useNavigation();

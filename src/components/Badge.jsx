@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
+import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 
 /** `tone` is a key of `theme.tones`. */
 export default function Badge({ label, tone = 'accent' }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../contexts/ThemeContext.jsx';
-import { sizes, spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
+import { useTheme } from '../contexts/ThemeContext.jsx';
+import { sizes, spacing } from '../styles/theme.js';
 
 /** A full-width strip below the header. With `onPress` it is a button. */
 export default function Banner({ icon, message, tone, onPress }) {

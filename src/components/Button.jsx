@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
+import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
-import { spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
+import { spacing } from '../styles/theme.js';
 
 /** A pill. It is a radio button when `isSelected` is given, and a plain button otherwise. */
 export default function Chip({ label, leading, isSelected, ...touchableProps }) {

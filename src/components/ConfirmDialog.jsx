@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import Button from './Button.jsx';
 import Overlay from './Overlay.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 /** Asks before an action. Either button calls `onClose`; confirming then calls `onConfirm`. */
 export default function ConfirmDialog({

@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../hooks/useLayout.js';
-import { spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
 import IconTile from './IconTile.jsx';
+import { useLayout } from '../hooks/useLayout.js';
+import { spacing } from '../styles/theme.js';
 
 /** Fills its parent with an empty, error or offline message. `children` are its buttons. */
 export default function EmptyState({

@@ -1,9 +1,9 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { lightTheme } from '../styles/theme.js';
 import Button from './Button.jsx';
 import EmptyState from './EmptyState.jsx';
+import { lightTheme } from '../styles/theme.js';
 
 /** Passes a render error to `onError`, and offers to mount `children` again. */
 export default class ErrorBoundary extends Component {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
+import { spacing } from '../styles/theme.js';
 
 /** Puts `label` above a control, and `errorMessage` or else `hint` below it. */
 export default function Field({ label, hint, errorMessage, style, children }) {

@@ -1,8 +1,8 @@
-import { useRecordActions } from '../hooks/useRecordActions.js';
-import { useSyncStatus } from '../hooks/useSyncStatus.js';
 import Button from './Button.jsx';
 import EmptyState from './EmptyState.jsx';
 import ListSkeleton from './ListSkeleton.jsx';
+import { useRecordActions } from '../hooks/useRecordActions.js';
+import { useSyncStatus } from '../hooks/useSyncStatus.js';
 
 /** Renders `children` once the owner's records are on the device, and `skeleton` until then. */
 export default function FirstSyncGate({ skeleton = <ListSkeleton />, children }) {

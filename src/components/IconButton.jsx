@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../styles/theme.js';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
+import { sizes } from '../styles/theme.js';
 
 /** In the header, pass `color="onPrimary"`. */
 export default function IconButton({ icon, label, color, size = 24, ...touchableProps }) {

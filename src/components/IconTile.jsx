@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../contexts/ThemeContext.jsx';
 import Icon from './Icon.jsx';
+import { useTheme } from '../contexts/ThemeContext.jsx';
 
 /** An icon on a tinted square. `tone` is a key of `theme.tones`. */
 export default function IconTile({ icon, tone = 'accent', size = 36 }) {

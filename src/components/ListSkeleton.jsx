@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
-import { useContentStyle } from '../hooks/useLayout.js';
 import Card from './Card.jsx';
 import Skeleton from './Skeleton.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
+import { useContentStyle } from '../hooks/useLayout.js';
 
 const TITLE_WIDTHS = ['45%', '60%', '35%', '55%', '40%', '50%'];
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
+import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 
 const TONE_ICONS = {
   accent: 'checkmark-circle',

@@ -1,6 +1,6 @@
+import Banner from './Banner.jsx';
 import { useSession } from '../hooks/useSession.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
-import Banner from './Banner.jsx';
 
 export default function OfflineBanner() {
   const { owner } = useSession();

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
 import Touchable from './Touchable.jsx';
+import { sizes, spacing } from '../styles/theme.js';
 
 /**
  * A title between previous and next buttons, which call `onStep(-1)` and `onStep(1)`.

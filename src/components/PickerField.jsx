@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import Field from './Field.jsx';
 import { createFieldStyles } from './fieldStyles.js';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 /** A field that shows `valueText` and opens a picker when pressed. */
 export default function PickerField({

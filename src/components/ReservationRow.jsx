@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText.jsx';
+import Badge from './Badge.jsx';
+import Card from './Card.jsx';
+import Touchable from './Touchable.jsx';
 import { useFormatter, useToday } from '../contexts/LocaleContext.jsx';
 import { useStyles } from '../contexts/ThemeContext.jsx';
 import { getReservationBadge } from '../domain/reservationBadge.js';
 import { getReservationTitle, isPriceMissing } from '../domain/reservations.js';
 import { useBalanceDueCents } from '../hooks/useBalanceDueCents.js';
 import { useUnitsById } from '../hooks/useRecords.js';
-import AppText from './AppText.jsx';
-import Badge from './Badge.jsx';
-import Card from './Card.jsx';
-import Touchable from './Touchable.jsx';
 
 function describePrice(reservation, formatMoney) {
   if (reservation.status === 'blocked') {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import IconTile from './IconTile.jsx';
 import Touchable from './Touchable.jsx';
+import { spacing } from '../styles/theme.js';
 
 /** A row of a `RowGroup`. With `onPress` it is a button, and `trailing` defaults to a chevron. */
 export default function Row({

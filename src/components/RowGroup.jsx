@@ -1,8 +1,8 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import Card from './Card.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 /** A card with a divider between its children. */
 export default function RowGroup({ children, ...cardProps }) {

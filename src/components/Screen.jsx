@@ -2,11 +2,11 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MenuContext } from '../contexts/MenuContext.js';
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import AttentionBanner from './AttentionBanner.jsx';
 import OfflineBanner from './OfflineBanner.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
+import { MenuContext } from '../contexts/MenuContext.js';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 /**
  * The frame of every screen: header, banners and side safe areas. A tab gets the menu button, and

@@ -3,10 +3,10 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MenuContext } from '../contexts/MenuContext.js';
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
+import { MenuContext } from '../contexts/MenuContext.js';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 function NavigationButton({ hasCloseButton }) {
   const navigation = useNavigation();

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import ScreenFooter from './ScreenFooter.jsx';
 import { useContentStyle } from '../hooks/useLayout.js';
 import { spacing } from '../styles/theme.js';
-import ScreenFooter from './ScreenFooter.jsx';
 
 /** The scrolling body of a `Screen`. The focused field and `footer` stay above the keyboard. */
 export default function ScrollContent({ footer, children, ...scrollViewProps }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
+import { spacing } from '../styles/theme.js';
 
 export default function Section({ title, children }) {
   return (

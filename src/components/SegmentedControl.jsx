@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import Touchable from './Touchable.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 const TRACK_PADDING = 3;
 

@@ -5,11 +5,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
-import { useEntryProgress } from '../hooks/useEntryProgress.js';
 import AppText from './AppText.jsx';
 import IconButton from './IconButton.jsx';
 import Overlay from './Overlay.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
+import { useEntryProgress } from '../hooks/useEntryProgress.js';
 
 const ENTRY_DISTANCE = 240;
 const DISMISS_DISTANCE = 80;

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
 import AppText from './AppText.jsx';
 import Field from './Field.jsx';
 import { createFieldStyles } from './fieldStyles.js';
 import IconButton from './IconButton.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
 
 /** Edits an integer from `min` to `max`. `zeroText` replaces the value 0, as in "Any". */
 export default function Stepper({

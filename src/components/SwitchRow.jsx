@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 import Row from './Row.jsx';
+import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 18;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 import { MAX_FONT_SCALE } from './AppText.jsx';
 import { createFieldStyles } from './fieldStyles.js';
 import Icon from './Icon.jsx';
+import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 
 /** A bordered text input without a visible label. `trailing` is an `IconButton`. */
 export default function TextBox({

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { useStyles } from '../contexts/ThemeContext.jsx';
-import { sizes, spacing } from '../styles/theme.js';
 import AppText from './AppText.jsx';
 import Button from './Button.jsx';
 import Icon from './Icon.jsx';
+import { useStyles } from '../contexts/ThemeContext.jsx';
+import { sizes, spacing } from '../styles/theme.js';
 
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'accent' },

@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { createDeviceStore } from '../stores/deviceStore.js';
 import { useServices } from './ServicesContext.jsx';
+import { createDeviceStore } from '../stores/deviceStore.js';
 
 const DeviceStateContext = createContext(null);
 

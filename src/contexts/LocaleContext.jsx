@@ -1,11 +1,11 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 
+import { useServices } from './ServicesContext.jsx';
 import { createDateFormatter } from '../domain/dateFormatter.js';
 import { addDays, fromLocalInstant, splitDate, toLocalInstant } from '../domain/dates.js';
 import { createNumberFormatter } from '../domain/numberFormatter.js';
 import { useSettings } from '../hooks/useRecords.js';
 import { subscribeToForeground } from '../utils/subscribeToForeground.js';
-import { useServices } from './ServicesContext.jsx';
 
 const TodayContext = createContext(null);
 const FormatterContext = createContext(null);

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useUnits } from './useRecords.js';
 import { usePremium } from '../contexts/PremiumContext.jsx';
 import { MAX_UNIT_COUNT } from '../domain/limits.js';
 import { FREE_TIER_UNIT_COUNT } from '../domain/units.js';
 import { showToast } from '../utils/toasts.js';
-import { useUnits } from './useRecords.js';
 
 /** Returns a function that opens the form for a new unit, subject to the unit limits. */
 export function useAddUnit() {

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { holdsNights } from '../domain/reservations.js';
 import { useCalendarFeeds, useRejectedMutations, useReservations } from './useRecords.js';
+import { holdsNights } from '../domain/reservations.js';
 
 const FEED_FAILURE_THRESHOLD_MS = 3_600_000;
 const CLOCK_INTERVAL_MS = 60_000;

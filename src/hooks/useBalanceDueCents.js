@@ -1,5 +1,5 @@
-import { calculateBalanceCents } from '../domain/payments.js';
 import { usePaymentsByReservationId } from './useRecords.js';
+import { calculateBalanceCents } from '../domain/payments.js';
 
 /** Returns the unpaid part of `reservation`, or 0 until the owner starts recording payments. */
 export function useBalanceDueCents(reservation) {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { useServices } from '../contexts/ServicesContext.jsx';
 import { useSettings } from './useRecords.js';
+import { useServices } from '../contexts/ServicesContext.jsx';
 
 /** Returns `playHaptic(kind)`, which does nothing while vibration is off in the settings. */
 export function useHaptics() {

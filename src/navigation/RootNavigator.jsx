@@ -2,11 +2,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import SignedInEffects from './SignedInEffects.jsx';
+import { signedInRoutes } from './signedInRoutes.js';
 import { useTheme } from '../contexts/ThemeContext.jsx';
 import { signedOutRoutes } from '../features/auth/routes.js';
 import { useSession } from '../hooks/useSession.js';
-import SignedInEffects from './SignedInEffects.jsx';
-import { signedInRoutes } from './signedInRoutes.js';
 
 const Stack = createNativeStackNavigator();
 

@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MENU_ENTRIES } from './menuEntries.js';
+import SyncStatusLine from './SyncStatusLine.jsx';
 import AppText from '../components/AppText.jsx';
 import Badge from '../components/Badge.jsx';
 import Icon from '../components/Icon.jsx';
@@ -15,8 +17,6 @@ import { useStyles } from '../contexts/ThemeContext.jsx';
 import { useEntryProgress } from '../hooks/useEntryProgress.js';
 import { useSettings } from '../hooks/useRecords.js';
 import { useSession } from '../hooks/useSession.js';
-import { MENU_ENTRIES } from './menuEntries.js';
-import SyncStatusLine from './SyncStatusLine.jsx';
 
 const PANEL_WIDTH = 312;
 

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import SideMenu from './SideMenu.jsx';
+import TabBar from './TabBar.jsx';
 import { MenuContext } from '../contexts/MenuContext.js';
 import AllReservationsScreen from '../features/lists/screens/AllReservationsScreen.jsx';
 import OccupancyScreen from '../features/occupancy/screens/OccupancyScreen.jsx';
 import RevenueScreen from '../features/revenue/screens/RevenueScreen.jsx';
 import TimelineScreen from '../features/timeline/screens/TimelineScreen.jsx';
 import { useDisclosure } from '../hooks/useDisclosure.js';
-import SideMenu from './SideMenu.jsx';
-import TabBar from './TabBar.jsx';
 
 const Tab = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };

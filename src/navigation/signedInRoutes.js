@@ -1,3 +1,4 @@
+import TabNavigator from './TabNavigator.jsx';
 import { arrivalRoutes } from '../features/arrivals/routes.js';
 import { attentionRoutes } from '../features/attention/routes.js';
 import { accountRoutes } from '../features/auth/routes.js';
@@ -14,7 +15,6 @@ import { revenueRoutes } from '../features/revenue/routes.js';
 import { settingsRoutes } from '../features/settings/routes.js';
 import { trashRoutes } from '../features/trash/routes.js';
 import { unitRoutes } from '../features/units/routes.js';
-import TabNavigator from './TabNavigator.jsx';
 
 export const signedInRoutes = [
   { name: 'Tabs', component: TabNavigator },

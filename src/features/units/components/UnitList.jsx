@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import UnitListItem from './UnitListItem.jsx';
 import { listReorderedUnitIds } from '../../../domain/units.js';
 import { useHaptics } from '../../../hooks/useHaptics.js';
 import { useContentStyle } from '../../../hooks/useLayout.js';
 import { useRecordActions } from '../../../hooks/useRecordActions.js';
 import { spacing } from '../../../styles/theme.js';
 import { showStorageFailure } from '../../../utils/toasts.js';
-import UnitListItem from './UnitListItem.jsx';
 
 export default function UnitList({ units, isReordering }) {
   const navigation = useNavigation();
