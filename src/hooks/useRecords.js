@@ -7,6 +7,11 @@ function useRecordStore(selector) {
   return useStore(useSyncEngine().recordStore, selector);
 }
 
+/** Returns a stable function that reads the current records, for callbacks that outlive a render. */
+export function useRecordReader() {
+  return useSyncEngine().recordStore.getState;
+}
+
 /** Ascending `sortOrder`, then `id`. */
 export function useUnits() {
   return useRecordStore((state) => state.units);

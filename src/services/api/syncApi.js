@@ -45,7 +45,7 @@ function listPageRecords(page, entity) {
 
 /** Resolves with one page of `{ entity, id, record }` changes after `cursor` (`null` for all). */
 export async function fetchChangePage(apiClient, cursor, signal) {
-  /** @type {Schemas['SyncPage']} */
+  /** @type {Schemas['PullPage']} */
   const page = await apiClient.request({ url: '/sync', params: { since: cursor }, signal });
   if (typeof page?.cursor !== 'string') {
     throw new NetworkError();
