@@ -69,3 +69,9 @@ export function getReservationTitle(reservation) {
 export function hasNightInRange(reservation, range) {
   return reservation.checkIn <= range.end && reservation.checkOut > range.start;
 }
+
+/** Returns "2 adults, 1 child". */
+export function describeParty({ adults, children }, { formatCount }) {
+  const adultsText = formatCount(adults, 'adult');
+  return children > 0 ? `${adultsText}, ${formatCount(children, 'child', 'children')}` : adultsText;
+}

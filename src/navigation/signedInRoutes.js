@@ -2,7 +2,6 @@ import TabNavigator from './TabNavigator.jsx';
 import { arrivalRoutes } from '../features/arrivals/routes.js';
 import { attentionRoutes } from '../features/attention/routes.js';
 import { accountRoutes } from '../features/auth/routes.js';
-import { availabilityRoutes } from '../features/availability/routes.js';
 import { calendarRoutes } from '../features/calendars/routes.js';
 import { confirmationRoutes } from '../features/confirmation/routes.js';
 import { exportRoutes } from '../features/export/routes.js';
@@ -21,7 +20,6 @@ export const signedInRoutes = [
   ...accountRoutes,
   ...arrivalRoutes,
   ...attentionRoutes,
-  ...availabilityRoutes,
   ...calendarRoutes,
   ...confirmationRoutes,
   ...exportRoutes,

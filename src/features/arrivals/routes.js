@@ -1,1 +1,3 @@
-export const arrivalRoutes = [];
+import ArrivalsScreen from './screens/ArrivalsScreen.jsx';
+
+export const arrivalRoutes = [{ name: 'Arrivals', component: ArrivalsScreen }];

@@ -1,1 +1,3 @@
-export const trashRoutes = [];
+import RecentlyDeletedScreen from './screens/RecentlyDeletedScreen.jsx';
+
+export const trashRoutes = [{ name: 'RecentlyDeleted', component: RecentlyDeletedScreen }];
