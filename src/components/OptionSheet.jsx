@@ -1,5 +1,4 @@
-import Icon from './Icon.jsx';
-import Row from './Row.jsx';
+import OptionRow from './OptionRow.jsx';
 import RowGroup from './RowGroup.jsx';
 import Sheet from './Sheet.jsx';
 
@@ -14,14 +13,12 @@ export default function OptionSheet({ options, value, onChange, onClose, ...shee
     <Sheet onClose={onClose} {...sheetProps}>
       <RowGroup role="radiogroup" aria-label={sheetProps.title}>
         {options.map((option) => (
-          <Row
+          <OptionRow
             key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             title={option.label}
             subtitle={option.subtitle}
             leading={option.leading}
-            trailing={option.value === value && <Icon name="checkmark" color="accent" />}
             onPress={() => selectOption(option)}
           />
         ))}
