@@ -245,6 +245,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /calendar-feeds/{id}:
+    put:
+      operationId: calendar_feeds_update
+      description: Subscribe a unit to a feed, or replace the feed's URL. A worker
+        then polls it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calendar-feeds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedSubscriptionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: calendar_feeds_destroy
+      description: Unsubscribe. The feed's reservations become ordinary ones.
+      parameters:
+      - in: query
+        name: deleteUpcoming
+        schema:
+          type: boolean
+          default: false
+        description: Also delete the feed's reservations that check in from today
+          on.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calendar-feeds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /calendar-feeds/{id}/refresh:
+    post:
+      operationId: calendar_feeds_refresh_create
+      description: Have a worker poll the feed now. `isRefreshing` is true until it
+        has.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - calendar-feeds
+      security:
+      - jwtAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeed'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -345,6 +469,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/Payment'
           description: ''
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reservation-duplicates:
+    post:
+      operationId: reservation_duplicates_create
+      description: Resolve a conflict by declaring both reservations the same booking.
+      tags:
+      - reservation-duplicates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DuplicateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
         '204':
           description: No response body
         4XX:
@@ -722,6 +875,125 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /units/{id}/calendars:
+    get:
+      operationId: units_calendars_retrieve
+      description: List the unit's feeds, with their current polling state, and its
+        published calendars.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnitCalendars'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /units/{id}/published-calendars/{destination}:
+    put:
+      operationId: units_published_calendars_update
+      description: Return the unit's secret URL for the destination, creating it if
+        there is none.
+      parameters:
+      - in: path
+        name: destination
+        schema:
+          type: string
+          enum:
+          - airbnb
+          - bookingCom
+          - other
+          - vrbo
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublishedCalendar'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: units_published_calendars_destroy
+      description: Revoke the URL. A later PUT creates a different one.
+      parameters:
+      - in: path
+        name: destination
+        schema:
+          type: string
+          enum:
+          - airbnb
+          - bookingCom
+          - other
+          - vrbo
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - units
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccessToken:
@@ -748,6 +1020,69 @@ components:
       - vrbo
       - other
       type: string
+    CalendarFeed:
+      type: object
+      description: '`lastSuccessAt` and `isRefreshing` change without advancing the
+        cursor of the pull.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        unitId:
+          type: string
+          format: uuid
+        host:
+          type: string
+          readOnly: true
+        bookingSource:
+          allOf:
+          - $ref: '#/components/schemas/BookingSourceEnum'
+          readOnly: true
+        failingSince:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        errorMessage:
+          type: string
+          readOnly: true
+        lastSuccessAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        isRefreshing:
+          type: boolean
+          readOnly: true
+      required:
+      - bookingSource
+      - createdAt
+      - deletedAt
+      - errorMessage
+      - failingSince
+      - host
+      - id
+      - isRefreshing
+      - lastSuccessAt
+      - ownerId
+      - unitId
+      - updatedAt
     CredentialsRequest:
       type: object
       properties:
@@ -763,6 +1098,27 @@ components:
       required:
       - email
       - password
+    DestinationEnum:
+      enum:
+      - airbnb
+      - bookingCom
+      - vrbo
+      - other
+      type: string
+    DuplicateRequest:
+      type: object
+      properties:
+        reservationId:
+          type: string
+          format: uuid
+          description: The feed's reservation, which is deleted.
+        originalId:
+          type: string
+          format: uuid
+          description: The overlapping reservation, which is kept.
+      required:
+      - originalId
+      - reservationId
     Error:
       type: object
       properties:
@@ -777,6 +1133,20 @@ components:
       required:
       - code
       - message
+    FeedSubscriptionRequest:
+      type: object
+      properties:
+        unitId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          minLength: 1
+          description: An http, https or webcal URL.
+          maxLength: 2000
+      required:
+      - unitId
+      - url
     Health:
       type: object
       properties:
@@ -945,6 +1315,22 @@ components:
       - paymentDate
       - reservationId
       - updatedAt
+    PublishedCalendar:
+      type: object
+      properties:
+        destination:
+          $ref: '#/components/schemas/DestinationEnum'
+        url:
+          type: string
+          readOnly: true
+        lastRequestedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - destination
+      - lastRequestedAt
+      - url
     PullPage:
       type: object
       properties:
@@ -960,6 +1346,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Payment'
+        calendarFeeds:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarFeed'
         settings:
           allOf:
           - $ref: '#/components/schemas/Settings'
@@ -974,6 +1364,7 @@ components:
         syncEpoch:
           type: string
       required:
+      - calendarFeeds
       - cursor
       - hasMore
       - payments
@@ -1427,6 +1818,20 @@ components:
       required:
       - id
       - unitId
+    UnitCalendars:
+      type: object
+      properties:
+        calendarFeeds:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarFeed'
+        publishedCalendars:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublishedCalendar'
+      required:
+      - calendarFeeds
+      - publishedCalendars
     UnitRequest:
       type: object
       properties:

@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("reservations.urls")),
     path("", include("payments.urls")),
     path("", include("owner_settings.urls")),
+    path("", include("calendars.urls")),
 ]
 
 handler404 = "core.views.handle_not_found"

@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "reservations",
     "payments",
     "owner_settings",
+    "calendars",
 ]
 
 MIDDLEWARE = [
@@ -76,6 +77,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_SCHEMA_CLASS": "core.openapi.ApiSchema",
     "DEFAULT_THROTTLE_RATES": {
         "auth": env.str("RATE_LIMIT_AUTH", default="60/minute"),
+        "calendar_feed": env.str("RATE_LIMIT_CALENDAR_FEED", default="120/minute"),
         "password_attempt": env.str("RATE_LIMIT_PASSWORD_ATTEMPT", default="10/minute"),
         "password_reset": env.str("RATE_LIMIT_PASSWORD_RESET", default="5/hour"),
         "upload": env.str("RATE_LIMIT_UPLOAD", default="30/minute"),
@@ -102,13 +104,22 @@ SYNC_LIST_SERIALIZERS = {
     "units": "units.serializers.UnitSerializer",
     "reservations": "reservations.serializers.ReservationSerializer",
     "payments": "payments.serializers.PaymentSerializer",
+    "calendarFeeds": "calendars.serializers.CalendarFeedSerializer",
 }
 SYNC_PAGE_SIZE = 5_000
 
+# Hosts that calendar feeds may use although their addresses are not public.
+CALENDAR_FEED_ALLOWED_HOSTS = env.list("CALENDAR_FEED_ALLOWED_HOSTS", cast=str.lower, default=[])
+
 # A worker started without `--queues` consumes all of these.
 CELERY_TASK_QUEUES = {
+    "calendars": {"routing_key": "calendars"},
     "celery": {"routing_key": "celery"},
     "mail": {"routing_key": "mail"},
+}
+CELERY_TASK_ROUTES = {
+    "calendars.tasks.poll_due_feeds": {"queue": "calendars"},
+    "calendars.tasks.send_conflict_mail": {"queue": "mail"},
 }
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
@@ -119,5 +130,10 @@ CELERY_BEAT_SCHEDULE = {
     "erase-expired-guest-data": {
         "task": "reservations.tasks.erase_expired_guest_data",
         "schedule": crontab(hour=3, minute=30),
+    },
+    "poll-due-feeds": {
+        "task": "calendars.tasks.poll_due_feeds",
+        "schedule": timedelta(seconds=10),
+        "options": {"expires": 10},
     },
 }
