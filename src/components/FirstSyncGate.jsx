@@ -1,17 +1,19 @@
 import Button from './Button.jsx';
 import EmptyState from './EmptyState.jsx';
 import ListSkeleton from './ListSkeleton.jsx';
+import { useIsConnected } from '../hooks/useIsConnected.js';
 import { useRecordActions } from '../hooks/useRecordActions.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
 
 /** Renders `children` once the owner's records are on the device, and `skeleton` until then. */
 export default function FirstSyncGate({ skeleton = <ListSkeleton />, children }) {
-  const { hasCompletedFirstSync, isOnline, isServerReachable } = useSyncStatus();
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
+  const isConnected = useIsConnected();
   const { syncNow } = useRecordActions();
   if (hasCompletedFirstSync) {
     return children;
   }
-  if (isOnline && isServerReachable) {
+  if (isConnected) {
     return skeleton;
   }
   return (

@@ -1,11 +1,11 @@
 import Banner from './Banner.jsx';
+import { useIsConnected } from '../hooks/useIsConnected.js';
 import { useSession } from '../hooks/useSession.js';
-import { useSyncStatus } from '../hooks/useSyncStatus.js';
 
 export default function OfflineBanner() {
   const { owner } = useSession();
-  const { isOnline, isServerReachable } = useSyncStatus();
-  if (!owner || (isOnline && isServerReachable)) {
+  const isConnected = useIsConnected();
+  if (!owner || isConnected) {
     return null;
   }
   return (

@@ -36,7 +36,7 @@ function TabButton({ name, isSelected, onPress }) {
 function AddButton({ navigation }) {
   const styles = useStyles(createStyles);
   const hasUnits = useUnits().length > 0;
-  const { hasCompletedFirstSync } = useSyncStatus();
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync);
   return (
     <View style={styles.addButtonRing}>
       <Touchable

@@ -10,7 +10,7 @@ const INITIAL_STATE = {
 export function createDeviceStore(storage) {
   return createStore(
     persist(() => INITIAL_STATE, {
-      name: 'device',
+      name: 'stayline/device',
       version: 1,
       storage: createJSONStorage(() => storage),
       skipHydration: true,

@@ -1,1 +1,3 @@
-export const attentionRoutes = [];
+import NeedsAttentionScreen from './screens/NeedsAttentionScreen.jsx';
+
+export const attentionRoutes = [{ name: 'NeedsAttention', component: NeedsAttentionScreen }];

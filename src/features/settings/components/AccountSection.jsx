@@ -24,7 +24,7 @@ function SignOutDialog({ isVisible, onClose }) {
           ? `You’ll lose ${formatCount(unsyncedCount, 'change')} that only this phone has.`
           : 'Your reservations stay safe in your account. They and their reminders leave this phone.'
       }
-      confirmLabel="Sign out"
+      confirmLabel="Yes, sign out"
       confirmVariant={unsyncedCount > 0 ? 'danger' : 'primary'}
       onConfirm={() => signOut().catch(showStorageFailure)}
       onClose={onClose}
