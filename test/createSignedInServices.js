@@ -1,7 +1,7 @@
-import { SETTINGS_ID } from '../src/domain/entities.js';
-import { createSyncEngine } from '../src/sync/syncEngine.js';
 import { createFakeServices } from './fakes/createFakeServices.js';
 import { createInMemoryServer } from './server/createInMemoryServer.js';
+import { SETTINGS_ID } from '../src/domain/entities.js';
+import { createSyncEngine } from '../src/sync/syncEngine.js';
 
 export const OWNER_CREDENTIALS = { email: 'owner@example.com', password: 'correct-horse-battery' };
 

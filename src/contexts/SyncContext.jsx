@@ -2,9 +2,9 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from './ServicesContext.jsx';
 import { createSyncEngine } from '../sync/syncEngine.js';
 import { showToast } from '../utils/toasts.js';
-import { useServices } from './ServicesContext.jsx';
 
 const SyncContext = createContext(null);
 

@@ -1,6 +1,6 @@
-import { DEFAULTS_BY_ENTITY } from '../domain/entities.js';
 import { getOwnerStorageKey } from './storageKeys.js';
 import { readRows, removeRows, writeRows } from './storageRows.js';
+import { DEFAULTS_BY_ENTITY } from '../domain/entities.js';
 
 function isMutation(data) {
   return Number.isInteger(data.sequence) && Boolean(data.record?.id);

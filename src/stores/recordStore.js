@@ -1,15 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { ENTITIES, mapEntities } from '../domain/entities.js';
-import { holdsNights } from '../domain/reservations.js';
-import { SETTINGS_DEFAULTS } from '../domain/settings.js';
 import {
   createComparator,
   filterDiff,
   updateSortedGroups,
   updateSortedList,
 } from './sortedLists.js';
+import { ENTITIES, mapEntities } from '../domain/entities.js';
+import { holdsNights } from '../domain/reservations.js';
+import { SETTINGS_DEFAULTS } from '../domain/settings.js';
 
 const compareBySortOrder = createComparator('sortOrder');
 const compareByCheckIn = createComparator('checkIn');

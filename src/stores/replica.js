@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { mapEntities } from '../domain/entities.js';
-import { createTaskQueue } from '../utils/taskQueue.js';
 import { applyMutation, listMutationRecords, listSupersededMutations } from './mutations.js';
 import { loadMutationTable } from './mutationTable.js';
 import { loadServerRecordTable } from './serverRecordTable.js';
+import { mapEntities } from '../domain/entities.js';
+import { createTaskQueue } from '../utils/taskQueue.js';
 
 /**
  * Opens one owner's data on this device: the server's records and the owner's mutations. It keeps

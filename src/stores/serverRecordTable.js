@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { DEFAULTS_BY_ENTITY } from '../domain/entities.js';
 import { getOwnerStorageKey } from './storageKeys.js';
 import { readRows, removeRows, writeRows } from './storageRows.js';
+import { DEFAULTS_BY_ENTITY } from '../domain/entities.js';
 
 /** 2 hex digits make 256 buckets: about 250 kB each at the limit of 100,000 reservations. */
 const ID_PREFIX_LENGTHS = { settings: 0, unit: 0, calendarFeed: 0, reservation: 2, payment: 2 };

@@ -1,6 +1,6 @@
+import { matchesServerRecord } from './recordComparison.js';
 import { ENTITIES, mapEntities } from '../domain/entities.js';
 import { getMutationTarget } from '../stores/mutations.js';
-import { matchesServerRecord } from './recordComparison.js';
 
 const SERVER_RESTORED_ERROR = {
   code: 'server_restored',

@@ -1,5 +1,5 @@
-import { fetchChangePage } from '../services/api/syncApi.js';
 import { planEpochRecovery } from './epochRecovery.js';
+import { fetchChangePage } from '../services/api/syncApi.js';
 
 /** Fetches every page after the replica's cursor, or from the start if the sync epoch changed. */
 async function fetchAllChanges({ replica, apiClient, signal }) {

@@ -1,8 +1,8 @@
+import { listOrphanedPayments } from './orphanedPayments.js';
+import { matchesServerRecord } from './recordComparison.js';
 import { ApiError } from '../services/api/apiErrors.js';
 import { sendMutation } from '../services/api/syncApi.js';
 import { listMutationRecords, listSupersededMutations } from '../stores/mutations.js';
-import { listOrphanedPayments } from './orphanedPayments.js';
-import { matchesServerRecord } from './recordComparison.js';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 const RETRYABLE_CLIENT_STATUSES = [401, 429];

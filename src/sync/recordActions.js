@@ -47,6 +47,7 @@ export function createRecordActions({ getReplica, createId, requestSync }) {
         await writer.removeMutations(listOrphanedPayments(replica, rejection));
       }
     });
+    requestSync();
   }
 
   return {

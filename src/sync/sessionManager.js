@@ -1,9 +1,9 @@
-import { openReplica } from '../stores/replica.js';
-import { readLastOwner, removeOwnerData, writeLastOwner } from '../stores/sessionStore.js';
-import { createTaskQueue } from '../utils/taskQueue.js';
 import { createSynchronizer } from './synchronizer.js';
 import { startSyncScheduler } from './syncScheduler.js';
 import { eraseExpiredTombstones } from './tombstones.js';
+import { openReplica } from '../stores/replica.js';
+import { readLastOwner, removeOwnerData, writeLastOwner } from '../stores/sessionStore.js';
+import { createTaskQueue } from '../utils/taskQueue.js';
 
 /**
  * Opens and closes the signed-in owner's replica and its sync scheduler. On the device, a session

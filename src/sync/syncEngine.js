@@ -1,12 +1,12 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 
+import { createRecordActions } from './recordActions.js';
+import { createSessionActions } from './sessionActions.js';
+import { createSessionManager } from './sessionManager.js';
 import { createApiClient } from '../services/api/apiClient.js';
 import { createRecordStore } from '../stores/recordStore.js';
 import { createSessionStore } from '../stores/sessionStore.js';
 import { createSyncStore } from '../stores/syncStore.js';
-import { createRecordActions } from './recordActions.js';
-import { createSessionActions } from './sessionActions.js';
-import { createSessionManager } from './sessionManager.js';
 
 /**
  * Builds the data layer of one device. It renders nothing and imports no native module, so it also

@@ -1,7 +1,7 @@
-import { ApiError, isUnauthorizedError, NetworkError } from '../services/api/apiErrors.js';
 import { pullChanges } from './pull.js';
 import { createPusher } from './push.js';
 import { eraseExpiredTombstones } from './tombstones.js';
+import { ApiError, isUnauthorizedError, NetworkError } from '../services/api/apiErrors.js';
 
 /** Returns the error to report for a failed sync, or `null` for a lost connection or session. */
 function buildCrashReport(error) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { SETTINGS_ID } from '../../src/domain/entities.js';
-import { SETTINGS_DEFAULTS } from '../../src/domain/settings.js';
 import { createOwnerDatabase } from './ownerDatabase.js';
 import { ErrorResponse } from './responses.js';
+import { SETTINGS_ID } from '../../src/domain/entities.js';
+import { SETTINGS_DEFAULTS } from '../../src/domain/settings.js';
 
 const UNIX_EPOCH = new Date(0).toISOString();
 

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { AxiosError } from 'axios';
 
-import { decodeRecord } from '../../src/services/api/recordCodecs.js';
 import { createAccountRegistry } from './accountRegistry.js';
 import { toApiRecord } from './apiRecords.js';
 import { ACCOUNT_ROUTES, ANONYMOUS_ROUTES } from './authRoutes.js';
 import { RECORD_ROUTES } from './recordRoutes.js';
 import { ErrorResponse } from './responses.js';
 import { createSocketHub } from './socketHub.js';
+import { decodeRecord } from '../../src/services/api/recordCodecs.js';
 
 function matchRoute(routes, { method, path }) {
   for (const route of Object.keys(routes)) {

@@ -15,8 +15,9 @@ function listActiveRecords(database, entity) {
   return database.listRecords(entity).filter(({ deletedAt }) => !deletedAt);
 }
 
-function isUnderOverlapConstraint(reservation) {
-  return holdsNights(reservation) && !reservation.hasConflict;
+function describeHeldNights(reservation) {
+  const { unitId, checkIn, checkOut } = reservation;
+  return holdsNights(reservation) ? `${unitId} ${checkIn} ${checkOut}` : '';
 }
 
 export function findOverlap(reservations, reservation) {
@@ -24,14 +25,14 @@ export function findOverlap(reservations, reservation) {
     (other) =>
       other.id !== reservation.id &&
       other.unitId === reservation.unitId &&
-      isUnderOverlapConstraint(other) &&
+      holdsNights(other) &&
       other.checkIn < reservation.checkOut &&
       reservation.checkIn < other.checkOut,
   );
 }
 
 export function assertNoOverlap(reservations, reservation) {
-  const other = isUnderOverlapConstraint(reservation) && findOverlap(reservations, reservation);
+  const other = holdsNights(reservation) && findOverlap(reservations, reservation);
   if (other) {
     throw new ErrorResponse(409, 'reservation_overlap', describeOverlap(other, formatter));
   }
@@ -45,7 +46,7 @@ export function assertUnitExists(database, unitId) {
 }
 
 export function assertReservationExists(reservation) {
-  if (!reservation) {
+  if (reservation?.deletedAt !== null) {
     throw new ErrorResponse(422, 'reservation_not_found', 'This reservation no longer exists.');
   }
 }
@@ -70,10 +71,11 @@ function prepareUnit(database, fields) {
 
 function prepareReservation(database, fields) {
   const reservation = { ...RESERVATION_API_DEFAULTS, priceAdjustment: '0.00', ...fields };
+  const storedRecord = database.getRecord('reservation', reservation.id);
   if (reservation.calendarFeedId) {
-    const { checkIn, checkOut, status } = database.getRecord('reservation', reservation.id);
-    const isCancellationChange = [status, reservation.status].includes('cancelled');
-    Object.assign(reservation, { checkIn, checkOut }, isCancellationChange && { status });
+    const { checkIn, checkOut, status } = storedRecord;
+    const keepsStatus = status === 'blocked' || [status, reservation.status].includes('cancelled');
+    Object.assign(reservation, { checkIn, checkOut }, keepsStatus && { status });
   }
   const isBlock = reservation.status === 'blocked';
   if (isBlock) {
@@ -91,7 +93,10 @@ function prepareReservation(database, fields) {
     priceAdjustment: totalCents < 0 && 'The total can’t be below zero.',
   });
   assertUnitExists(database, reservation.unitId);
-  assertNoOverlap(database.listRecords('reservation'), reservation);
+  if (!storedRecord || describeHeldNights(storedRecord) !== describeHeldNights(reservation)) {
+    assertNoOverlap(database.listRecords('reservation'), reservation);
+    reservation.hasConflict = false;
+  }
   return { ...reservation, nights, total: toDecimalString(totalCents) };
 }
 

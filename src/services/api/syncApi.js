@@ -1,6 +1,6 @@
-import { ENTITIES } from '../../domain/entities.js';
 import { NetworkError } from './apiErrors.js';
 import { decodeRecord, encodeEditableFields } from './recordCodecs.js';
+import { ENTITIES } from '../../domain/entities.js';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -12,7 +12,7 @@ const COLLECTION_NAMES = {
 };
 
 function buildMutationRequest({ type, entity, record, otherRecord }) {
-  const { updatedAt } = record;
+  const { createdAt, updatedAt } = record;
   if (type === 'swap') {
     const reservations = [record, otherRecord].map(({ id, unitId }) => ({ id, unitId }));
     return { method: 'POST', url: '/reservation-swaps', data: { reservations, updatedAt } };
@@ -20,7 +20,11 @@ function buildMutationRequest({ type, entity, record, otherRecord }) {
   const url = entity === 'settings' ? '/settings' : `/${COLLECTION_NAMES[entity]}/${record.id}`;
   return type === 'delete'
     ? { method: 'DELETE', url, params: { updatedAt } }
-    : { method: 'PUT', url, data: { ...encodeEditableFields(entity, record), updatedAt } };
+    : {
+        method: 'PUT',
+        url,
+        data: { ...encodeEditableFields(entity, record), createdAt, updatedAt },
+      };
 }
 
 /** Resolves with the records that the server holds after `mutation`: none for an unknown id. */
