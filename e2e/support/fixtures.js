@@ -1,0 +1,43 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { openDevice } from './openDevice.js';
+import { registerOwner } from './registerOwner.js';
+import { addDays, fromLocalInstant } from '../../src/domain/dates.js';
+
+export { expect };
+
+/** Returns the date `dayCount` days from today, as `YYYY-MM-DD`. */
+export function getDateFromToday(dayCount) {
+  return addDays(fromLocalInstant(new Date()), dayCount);
+}
+
+export const test = baseTest.extend({
+  safeAreaInsets: [null, { option: true }],
+
+  // Playwright reads a fixture's dependencies from the destructuring pattern, even an empty one.
+  server: [
+    ({}, provide) => provide(JSON.parse(process.env.STAYLINE_TEST_SERVER)),
+    { scope: 'worker' },
+  ],
+
+  owner: async ({ server }, provide) => provide(await registerOwner(server)),
+
+  /** Each call opens one more device. An uncaught error on any of them fails the test. */
+  async openApp({ browser, owner: defaultOwner, safeAreaInsets, server }, provide) {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provide(async ({ owner = defaultOwner, contextOptions, now, ...previewOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      if (now) await context.clock.setSystemTime(now);
+      const device = await openDevice(context, { server, safeAreaInsets, previewOptions });
+      if (owner) await device.signIn(owner);
+      return device;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+});

@@ -1,0 +1,5 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from './e2e/support/baseConfig.js';
+
+export default defineConfig(baseConfig, { testDir: 'e2e', testMatch: '*.spec.js' });
