@@ -394,6 +394,133 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /imports:
+    get:
+      operationId: imports_list
+      description: Return the ten latest imports that can be undone, newest first.
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ImportBatch'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: imports_create
+      description: Store the units and rows in one transaction, except rows that are
+        already stored.
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportBatch'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}:
+    delete:
+      operationId: imports_destroy
+      description: Delete the reservations of an import, and its new units that are
+        then empty.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/preview:
+    post:
+      operationId: imports_preview_create
+      description: Read the reservations in an .xlsx, .xls, .ods or CSV file, and
+        store nothing.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PreviewUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: A backing service is unreachable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /payments/{id}:
     put:
       operationId: payments_update
@@ -1083,6 +1210,15 @@ components:
       - ownerId
       - unitId
       - updatedAt
+    CodeEnum:
+      enum:
+      - ambiguous_date
+      - ambiguous_amount
+      - unknown_status
+      - invalid_date
+      - invalid_amount
+      - validation_failed
+      type: string
     CredentialsRequest:
       type: object
       properties:
@@ -1098,6 +1234,16 @@ components:
       required:
       - email
       - password
+    DateOrderEnum:
+      enum:
+      - dayFirst
+      - monthFirst
+      type: string
+    DecimalSeparatorEnum:
+      enum:
+      - point
+      - comma
+      type: string
     DestinationEnum:
       enum:
       - airbnb
@@ -1147,6 +1293,30 @@ components:
       required:
       - unitId
       - url
+    FieldEnum:
+      enum:
+      - unitName
+      - guestName
+      - guestFirstName
+      - guestLastName
+      - bookedBy
+      - checkIn
+      - checkOut
+      - nights
+      - adults
+      - children
+      - guestCount
+      - roomCount
+      - total
+      - nightlyFee
+      - paid
+      - currency
+      - status
+      - bookingSource
+      - description
+      - guestPhone
+      - guestEmail
+      type: string
     Health:
       type: object
       properties:
@@ -1154,6 +1324,147 @@ components:
           type: string
       required:
       - status
+    ImportBatch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+          maxLength: 255
+        createdAt:
+          type: string
+          format: date-time
+        reservationCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        duplicateCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - createdAt
+      - duplicateCount
+      - fileName
+      - id
+      - reservationCount
+    ImportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A repeated id stores nothing.
+        fileName:
+          type: string
+          minLength: 1
+          maxLength: 255
+        units:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportUnitRequest'
+          description: The units to create.
+          maxItems: 500
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowRequest'
+          maxItems: 50000
+          minItems: 1
+      required:
+      - fileName
+      - id
+      - rows
+      - units
+    ImportRowRequest:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+          minimum: 1
+          description: Quoted in error messages.
+        unitId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/StatusEnum'
+        checkIn:
+          type: string
+          format: date
+        checkOut:
+          type: string
+          format: date
+        guestName:
+          type: string
+          maxLength: 120
+        guestPhone:
+          type: string
+          maxLength: 40
+        guestEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        description:
+          type: string
+          maxLength: 2000
+        adults:
+          type: integer
+          maximum: 99
+          minimum: 1
+        children:
+          type: integer
+          maximum: 99
+          minimum: 0
+        nightlyFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          description: Defaults to `total` divided by the nights.
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,2})?$
+        paid:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+          description: Stored as one payment.
+        bookingSource:
+          $ref: '#/components/schemas/BookingSourceEnum'
+      required:
+      - checkIn
+      - checkOut
+      - rowNumber
+      - total
+      - unitId
+    ImportUnitRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+          maxLength: 7
+        sortOrder:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+      required:
+      - color
+      - id
+      - name
     Logo:
       type: object
       properties:
@@ -1315,6 +1626,193 @@ components:
       - paymentDate
       - reservationId
       - updatedAt
+    Preview:
+      type: object
+      properties:
+        sheetNames:
+          type: array
+          items:
+            type: string
+        sheet:
+          type: string
+          nullable: true
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewColumn'
+        ambiguousDate:
+          type: string
+          nullable: true
+          description: A cell that needs `dateOrder`.
+        ambiguousAmount:
+          type: string
+          nullable: true
+          description: A cell that needs `decimalSeparator`.
+        unknownStatuses:
+          type: array
+          items:
+            type: string
+        currencies:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+          description: Each currency code or symbol in the file, with the ISO codes
+            it can stand for.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreviewRow'
+        skippedRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+      required:
+      - ambiguousAmount
+      - ambiguousDate
+      - columns
+      - currencies
+      - rows
+      - sheet
+      - sheetNames
+      - skippedRows
+      - unknownStatuses
+    PreviewColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        header:
+          type: string
+        sampleValue:
+          type: string
+        field:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/FieldEnum'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - field
+      - header
+      - index
+      - sampleValue
+    PreviewRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        unitName:
+          type: string
+          nullable: true
+        guestName:
+          type: string
+          nullable: true
+        checkIn:
+          type: string
+          format: date
+          nullable: true
+        checkOut:
+          type: string
+          format: date
+          nullable: true
+        adults:
+          type: integer
+          nullable: true
+        children:
+          type: integer
+          nullable: true
+        roomCount:
+          type: integer
+          nullable: true
+        total:
+          type: string
+          format: decimal
+          nullable: true
+        nightlyFee:
+          type: string
+          format: decimal
+          nullable: true
+        paid:
+          type: string
+          format: decimal
+          nullable: true
+        currency:
+          type: string
+          nullable: true
+          description: A key of `currencies`.
+        status:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/StatusEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        bookingSource:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/BookingSourceEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        description:
+          type: string
+          nullable: true
+        guestPhone:
+          type: string
+          nullable: true
+        guestEmail:
+          type: string
+          nullable: true
+        unrecognizedValues:
+          type: array
+          items:
+            type: string
+          description: Optional cells that were moved to `description`.
+        problem:
+          allOf:
+          - $ref: '#/components/schemas/RowProblem'
+          nullable: true
+      required:
+      - adults
+      - bookingSource
+      - checkIn
+      - checkOut
+      - children
+      - currency
+      - description
+      - guestEmail
+      - guestName
+      - guestPhone
+      - nightlyFee
+      - paid
+      - problem
+      - roomCount
+      - rowNumber
+      - status
+      - total
+      - unitName
+      - unrecognizedValues
+    PreviewUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        encoding:
+          type: string
+          minLength: 1
+          description: For CSV; default `utf-8-sig`.
+        sheet:
+          type: string
+          minLength: 1
+          description: Defaults to the first with date columns.
+        columnMapping:
+          description: JSON object from a field to a column index, or to null.
+        statusMapping:
+          description: JSON object from an entry of `unknownStatuses` to a status.
+        dateOrder:
+          $ref: '#/components/schemas/DateOrderEnum'
+        decimalSeparator:
+          $ref: '#/components/schemas/DecimalSeparatorEnum'
+      required:
+      - file
     PublishedCalendar:
       type: object
       properties:
@@ -1373,6 +1871,14 @@ components:
       - settings
       - syncEpoch
       - units
+    ReasonEnum:
+      enum:
+      - heading
+      - sum
+      - noReservation
+      - ledgerEntry
+      - instalment
+      type: string
     RefreshTokenRequest:
       type: object
       properties:
@@ -1581,6 +2087,16 @@ components:
       - nightlyFee
       - unitId
       - updatedAt
+    RowProblem:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/CodeEnum'
+        message:
+          type: string
+      required:
+      - code
+      - message
     Session:
       type: object
       properties:
@@ -1703,6 +2219,19 @@ components:
           maxLength: 80
       required:
       - updatedAt
+    SkippedRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        reason:
+          $ref: '#/components/schemas/ReasonEnum'
+        text:
+          type: string
+      required:
+      - reason
+      - rowNumber
+      - text
     StatusEnum:
       enum:
       - confirmed

@@ -9,6 +9,7 @@ urlpatterns = [
     path("", include("payments.urls")),
     path("", include("owner_settings.urls")),
     path("", include("calendars.urls")),
+    path("", include("imports.urls")),
 ]
 
 handler404 = "core.views.handle_not_found"

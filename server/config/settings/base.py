@@ -25,6 +25,7 @@ INSTALLED_APPS = [
     "payments",
     "owner_settings",
     "calendars",
+    "imports",
 ]
 
 MIDDLEWARE = [

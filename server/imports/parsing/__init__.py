@@ -1,0 +1,1 @@
+"""Converts the bytes of a spreadsheet to reservation rows, without database access."""
