@@ -1,5 +1,6 @@
 import pytest
 from django.core.cache import cache
+from django.utils import timezone
 
 from accounts.tests.factories import OwnerFactory, create_api_client
 from units.tests.factories import UnitFactory
@@ -8,6 +9,11 @@ from units.tests.factories import UnitFactory
 @pytest.fixture(autouse=True)
 def _reset_rate_limits():
     cache.clear()
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda duration: time_machine.move_to(timezone.now() + duration)
 
 
 @pytest.fixture

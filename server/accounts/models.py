@@ -1,4 +1,4 @@
-from typing import ClassVar
+from typing import ClassVar, Self
 from uuid import uuid4
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -16,7 +16,7 @@ class Owner(AbstractBaseUser):
     # Changes after a restore from backup, which invalidates the cursors that devices hold.
     sync_epoch = models.UUIDField(default=uuid4)
 
-    objects: ClassVar[BaseUserManager["Owner"]] = BaseUserManager()
+    objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 
     USERNAME_FIELD = "email"
 

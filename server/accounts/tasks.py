@@ -5,7 +5,7 @@ from accounts import password_reset, services
 
 
 # OSError covers SMTP and connection errors.
-@shared_task(queue="mail", autoretry_for=(OSError, AnymailAPIError), retry_backoff=5)
+@shared_task(autoretry_for=(OSError, AnymailAPIError), retry_backoff=5)
 def send_password_reset_code(email: str) -> None:
     password_reset.send_reset_code(email)
 

@@ -1,6 +1,7 @@
 from django.urls import path
 
 from accounts import views
+from accounts.deletion_page import AccountDeletionPageView
 
 urlpatterns = [
     path("auth/register", views.RegistrationView.as_view()),
@@ -11,4 +12,5 @@ urlpatterns = [
     path("auth/password-reset/confirm", views.PasswordResetConfirmationView.as_view()),
     path("auth/password-change", views.PasswordChangeView.as_view()),
     path("auth/account-deletion", views.AccountDeletionView.as_view()),
+    path("delete-account", AccountDeletionPageView.as_view()),
 ]

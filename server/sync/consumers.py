@@ -38,7 +38,7 @@ class ChangeNotificationConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
             session = await database_sync_to_async(get_session)(
                 AccessToken, message["access_token"]
             )
-        except (ValueError, ValidationError, NotAuthenticatedError):
+        except (ValueError, RecursionError, ValidationError, NotAuthenticatedError):
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
         else:
             await self._subscribe_session(session)

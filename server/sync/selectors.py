@@ -54,5 +54,5 @@ def _list_changes(owner_id: UUID, since: datetime, limit: int) -> list[tuple[dat
 
 
 def _filter_changed_records(entity: str, owner_id: UUID, since: datetime) -> QuerySet[Any]:
-    records: QuerySet[Any] = ENTITY_SERIALIZERS[entity].Meta.model.objects
+    records: QuerySet[Any] = ENTITY_SERIALIZERS[entity].Meta.model.objects.all()
     return records.filter(owner_id=owner_id, synced_at__gt=since).order_by("synced_at")

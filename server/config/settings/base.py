@@ -4,12 +4,11 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
-import environ
 from celery.schedules import crontab
 
-BASE_DIR = Path(__file__).resolve().parents[2]
+from config.environment import env, read_rate_limit
 
-env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parents[2]
 
 INSTALLED_APPS = [
     "django.contrib.auth",
@@ -73,15 +72,15 @@ SIMPLE_JWT = {
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.AccessTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["core.parsers.Utf8JsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "core.openapi.ApiSchema",
     "DEFAULT_THROTTLE_RATES": {
-        "auth": env.str("RATE_LIMIT_AUTH", default="60/minute"),
-        "calendar_feed": env.str("RATE_LIMIT_CALENDAR_FEED", default="120/minute"),
-        "password_attempt": env.str("RATE_LIMIT_PASSWORD_ATTEMPT", default="10/minute"),
-        "password_reset": env.str("RATE_LIMIT_PASSWORD_RESET", default="5/hour"),
-        "upload": env.str("RATE_LIMIT_UPLOAD", default="30/minute"),
+        "auth": read_rate_limit("RATE_LIMIT_AUTH", default="60/minute"),
+        "calendar_feed": read_rate_limit("RATE_LIMIT_CALENDAR_FEED", default="120/minute"),
+        "password_attempt": read_rate_limit("RATE_LIMIT_PASSWORD_ATTEMPT", default="10/minute"),
+        "password_reset": read_rate_limit("RATE_LIMIT_PASSWORD_RESET", default="5/hour"),
+        "upload": read_rate_limit("RATE_LIMIT_UPLOAD", default="30/minute"),
     },
     "EXCEPTION_HANDLER": "core.exception_handler.handle_exception",
     "NUM_PROXIES": 0,
@@ -119,6 +118,7 @@ CELERY_TASK_QUEUES = {
     "mail": {"routing_key": "mail"},
 }
 CELERY_TASK_ROUTES = {
+    "accounts.tasks.send_password_reset_code": {"queue": "mail"},
     "calendars.tasks.poll_due_feeds": {"queue": "calendars"},
     "calendars.tasks.send_conflict_mail": {"queue": "mail"},
 }

@@ -1,8 +1,9 @@
+from config.environment import env, read_required_variable
 from config.settings.base import *
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
-REDIS_URL = env.str("REDIS_URL")
+SECRET_KEY = read_required_variable("SECRET_KEY")
+ALLOWED_HOSTS = read_required_variable("ALLOWED_HOSTS").split(",")
+REDIS_URL = read_required_variable("REDIS_URL")
 
 DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
@@ -47,10 +48,16 @@ ANYMAIL = env.json("ANYMAIL", default={})
 if AWS_STORAGE_BUCKET_NAME := env.str("AWS_STORAGE_BUCKET_NAME", default=""):
     STORAGES = {"default": {"BACKEND": "storages.backends.s3.S3Storage"}}
 
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "formatters": {
+        "default": {
+            "class": "core.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
 }
