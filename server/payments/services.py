@@ -1,9 +1,11 @@
 from payments.models import Payment
-from reservations.selectors import get_reservation
+from reservations.errors import ReservationNotFoundError
+from reservations.models import Reservation
 from sync.writer import RecordWriter
 
 
 def save_payment(writer: RecordWriter, payment: Payment, stored: Payment | None) -> None:
-    if payment.deleted_at is None:
-        payment.reservation = get_reservation(writer.owner.id, payment.reservation_id)
+    """Accept a deleted reservation too: restoring it brings back all its payments."""
+    if not Reservation.objects.filter(owner=writer.owner, id=payment.reservation_id).exists():
+        raise ReservationNotFoundError
     writer.save_record(payment)

@@ -44,10 +44,10 @@ def test_put_returns_422_for_an_unknown_reservation(api_client):
     assert summarize_error(put_payment(api_client, uuid4())) == RESERVATION_ERROR
 
 
-def test_put_returns_422_for_a_deleted_reservation(api_client, reservation):
+def test_payment_is_stored_after_another_device_deleted_the_reservation(api_client, reservation):
     api_client.delete(f"/reservations/{reservation.id}")
 
-    assert summarize_error(put_payment(api_client, reservation.id)) == RESERVATION_ERROR
+    assert put_payment(api_client, reservation.id).status_code == 201
 
 
 def test_put_returns_422_for_the_reservation_of_another_owner(other_api_client, reservation):
