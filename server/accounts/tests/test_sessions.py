@@ -1,5 +1,4 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 import yaml
@@ -43,7 +42,7 @@ def post_logout(client, session):
 
 @pytest.mark.parametrize(("method", "path"), list_private_operations())
 def test_operation_returns_401_without_a_token(client, method, path):
-    response = client.generic(method, path.format(id=uuid4()))
+    response = client.generic(method, path)
 
     assert summarize_error(response) == (401, "not_authenticated", [])
 
