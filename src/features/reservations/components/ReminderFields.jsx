@@ -1,0 +1,56 @@
+import { useController } from 'react-hook-form';
+
+import NoticeButton from './NoticeButton.jsx';
+import Notice from '../../../components/Notice.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import SwitchRow from '../../../components/SwitchRow.jsx';
+import { useServices } from '../../../contexts/ServicesContext.jsx';
+import { useNotificationPermission } from '../hooks/useNotificationPermission.js';
+
+function ReminderSwitch({ name, title, hour, onEnable }) {
+  const { field } = useController({ name });
+
+  function handleChange(isOn) {
+    field.onChange(isOn);
+    if (isOn) {
+      onEnable();
+    }
+  }
+
+  return (
+    <SwitchRow
+      title={title}
+      subtitle={`At ${hour}:00`}
+      value={field.value}
+      onChange={handleChange}
+    />
+  );
+}
+
+export default function ReminderFields() {
+  const { links } = useServices();
+  const { isDenied, requestPermission } = useNotificationPermission();
+  return (
+    <>
+      <RowGroup>
+        <ReminderSwitch
+          name="notifyCheckIn"
+          title="Remind on check-in"
+          hour={14}
+          onEnable={requestPermission}
+        />
+        <ReminderSwitch
+          name="notifyCheckOut"
+          title="Remind on check-out"
+          hour={12}
+          onEnable={requestPermission}
+        />
+      </RowGroup>
+      {isDenied && (
+        <Notice tone="warning" message="Notifications are off in system settings">
+          <NoticeButton label="Open settings" onPress={() => links.openSystemSettings()} />
+        </Notice>
+      )}
+    </>
+  );
+}
