@@ -1,1 +1,3 @@
-export const listRoutes = [];
+import UnitReservationsScreen from './screens/UnitReservationsScreen.jsx';
+
+export const listRoutes = [{ name: 'UnitReservations', component: UnitReservationsScreen }];

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AppText from '../../../components/AppText.jsx';
+import ReservationRow from '../../../components/ReservationRow.jsx';
+import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
+import { findTodayIndex, getSectionTitle } from '../../../domain/reservationList.js';
+import { useSplitLayout } from '../../../hooks/useSplitLayout.js';
+import { spacing } from '../../../styles/theme.js';
+
+const INITIAL_PAGE_SIZE = 50;
+const PAGE_GROWTH_FACTOR = 4;
+const PAGE_THRESHOLD_IN_SCREENS = 2;
+/** The most rows that fit on a tablet without scrolling. */
+const MAX_VISIBLE_ROW_COUNT = 15;
+
+const getReservationId = (reservation) => reservation.id;
+
+/**
+ * Returns the slice of `rows` around `anchorIndex`, which grows towards either end on request.
+ * FlashList lays out every row of its `data` several times while it seeks `initialScrollIndex`.
+ */
+function usePagedRows(rows, anchorIndex) {
+  const [earlierCount, setEarlierCount] = useState(INITIAL_PAGE_SIZE);
+  const [laterCount, setLaterCount] = useState(INITIAL_PAGE_SIZE);
+  const startIndex = Math.max(0, anchorIndex - earlierCount);
+  const endIndex = Math.min(rows.length, anchorIndex + laterCount);
+  return {
+    rows: useMemo(() => rows.slice(startIndex, endIndex), [rows, startIndex, endIndex]),
+    anchorIndex: anchorIndex - startIndex,
+    addEarlierRows: () => setEarlierCount(earlierCount * PAGE_GROWTH_FACTOR),
+    addLaterRows: () => setLaterCount(laterCount * PAGE_GROWTH_FACTOR),
+  };
+}
+
+function SectionHeading({ title, style }) {
+  return (
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="label"
+      color="secondary"
+      style={[styles.heading, style]}
+    >
+      {title}
+    </AppText>
+  );
+}
+
+/**
+ * Lists `reservations` (at least one, ascending `checkIn`) by month, and mounts positioned at
+ * today. The heading of the topmost row stays fixed above the list.
+ */
+export default function ReservationList({ reservations, range }) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const { height } = useWindowDimensions();
+  const { gutter, listStyle } = useSplitLayout();
+  const listRef = useRef(null);
+  const page = usePagedRows(reservations, findTodayIndex(reservations, useToday()));
+
+  // A list that fits on screen never scrolls to its anchor, so the rows above it are visible.
+  const mayFitOnScreen = reservations.length <= MAX_VISIBLE_ROW_COUNT;
+  const getTitle = useCallback(
+    (reservation) => getSectionTitle(reservation, range, formatter),
+    [range, formatter],
+  );
+  const [topTitle, setTopTitle] = useState(null);
+  const initialTitle = getTitle(page.rows[mayFitOnScreen ? 0 : page.anchorIndex]);
+
+  function updateTopTitle() {
+    const topReservation = page.rows[listRef.current.getFirstVisibleIndex()];
+    if (topReservation) {
+      setTopTitle(getTitle(topReservation));
+    }
+  }
+
+  const renderRow = useCallback(
+    ({ item }) => (
+      <ReservationRow
+        reservation={item}
+        onPress={({ id }) => navigation.navigate('ReservationEdit', { reservationId: id })}
+      />
+    ),
+    [navigation],
+  );
+
+  const renderSeparator = useCallback(
+    ({ leadingItem, trailingItem }) =>
+      getTitle(leadingItem) === getTitle(trailingItem) ? (
+        <View style={styles.rowGap} />
+      ) : (
+        <SectionHeading title={getTitle(trailingItem)} style={styles.inlineHeading} />
+      ),
+    [getTitle],
+  );
+
+  return (
+    <>
+      <SectionHeading title={topTitle ?? initialTitle} style={{ marginHorizontal: gutter }} />
+      <FlashList
+        ref={listRef}
+        data={page.rows}
+        keyExtractor={getReservationId}
+        renderItem={renderRow}
+        ItemSeparatorComponent={renderSeparator}
+        initialScrollIndex={page.anchorIndex}
+        drawDistance={mayFitOnScreen ? 2 * height : undefined}
+        onStartReached={page.addEarlierRows}
+        onStartReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
+        onEndReached={page.addLaterRows}
+        onEndReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
+        onScroll={updateTopTitle}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listStyle}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.sm },
+  inlineHeading: { paddingTop: spacing.lg },
+  rowGap: { height: spacing.sm },
+});
