@@ -1,1 +1,3 @@
-export const exportRoutes = [];
+import ExportScreen from './screens/ExportScreen.jsx';
+
+export const exportRoutes = [{ name: 'Export', component: ExportScreen }];
