@@ -15,17 +15,17 @@ export default function ColorPicker({ value, onChange }) {
   return (
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.palette}>
-        {UNIT_COLORS.map((color) => (
+        {UNIT_COLORS.map(({ value: color, label }) => (
           <Touchable
-            key={color.value}
+            key={color}
             role="radio"
-            aria-label={color.label}
-            aria-checked={color.value === value}
-            onPress={() => onChange(color.value)}
+            aria-label={label}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
             style={[styles.option, { width: `${99.9 / columnCount}%` }]}
           >
-            <View style={[styles.swatch, { backgroundColor: color.value }]}>
-              {color.value === value && <Icon name="checkmark" color="onPrimary" />}
+            <View style={[styles.swatch, { backgroundColor: color }]}>
+              {color === value && <Icon name="checkmark" color="onPrimary" />}
             </View>
           </Touchable>
         ))}
