@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { generateGuestFields } from './guests.js';
 import { addDays, countNights, splitDate } from '../../src/domain/dates.js';
 import { parseAmount, toDecimalString } from '../../src/domain/money.js';
+import { calculateTotalCents } from '../../src/domain/reservations.js';
 import { UNIT_COLORS } from '../../src/domain/units.js';
 
 const FEE_FACTOR_BY_MONTH = [0.9, 0.9, 0.9, 1, 1, 1.1, 1.3, 1.3, 1.1, 1, 0.9, 1];
@@ -69,18 +70,27 @@ export function buildBlock({ unit, checkIn, nightCount, description }) {
     adults: 1,
     children: 0,
     nightlyFee: '0.00',
+    priceAdjustment: '0.00',
     notifyCheckIn: false,
     notifyCheckOut: false,
   };
 }
 
+export function calculateWireTotalCents({ nightlyFee, priceAdjustment, ...dates }) {
+  return calculateTotalCents({
+    ...dates,
+    nightlyFeeCents: parseAmount(nightlyFee),
+    priceAdjustmentCents: parseAmount(priceAdjustment),
+  });
+}
+
 /** A platform pays out at check-in; a direct guest pays a deposit, and the rest at check-out. */
 export function generatePayments(random, reservation, today) {
-  const { id, checkIn, checkOut, status, bookingSource, nightlyFee, priceAdjustment } = reservation;
+  const { id, checkIn, checkOut, status, bookingSource } = reservation;
   if (status === 'blocked' || status === 'tentative') return [];
 
   const nightCount = countNights(checkIn, checkOut);
-  const totalCents = parseAmount(nightlyFee) * nightCount + parseAmount(priceAdjustment);
+  const totalCents = calculateWireTotalCents(reservation);
   const buildPayment = (cents, paymentDate, paymentMethod) => ({
     id: randomUUID(),
     reservationId: id,

@@ -1,8 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildSampleGuesthouse, SAMPLE_LOGIN, SAMPLE_SETTINGS } from './buildSampleGuesthouse.js';
-import { countNights, fromLocalInstant } from '../../src/domain/dates.js';
+import { calculateWireTotalCents } from './generateRecords.js';
+import { addDays, fromLocalInstant } from '../../src/domain/dates.js';
+import { parseAmount, toDecimalString } from '../../src/domain/money.js';
 import { requestApi } from '../server/requestApi.js';
 
-const CONCURRENT_REQUEST_COUNT = 4;
+/** Older reservations are sent as one import, which is much faster than a request for each. */
+const RECENT_DAY_COUNT = 14;
 
 /** Resolves with null when the account already exists. */
 async function registerSampleAccount(apiUrl) {
@@ -14,6 +19,16 @@ async function registerSampleAccount(apiUrl) {
   }
 }
 
+function toImportRow({ reservation, payments }, index) {
+  const paidCents = payments.reduce((sum, { amount }) => sum + parseAmount(amount), 0);
+  return {
+    ...reservation,
+    rowNumber: index + 1,
+    total: toDecimalString(calculateWireTotalCents(reservation)),
+    paid: toDecimalString(paidCents),
+  };
+}
+
 /** Creates the sample account and its records through the API, unless the account exists. */
 export async function seedSampleGuesthouse(apiUrl) {
   const session = await registerSampleAccount(apiUrl);
@@ -22,26 +37,24 @@ export async function seedSampleGuesthouse(apiUrl) {
   const now = new Date();
   const today = fromLocalInstant(now);
   const { units, reservations, payments } = buildSampleGuesthouse(today);
-  const putRecord = (path, record) =>
-    requestApi({ apiUrl, ...session }, 'PUT', path, { ...record, updatedAt: now.toISOString() });
+  const entries = reservations.map((reservation) => ({
+    reservation,
+    payments: payments.filter(({ reservationId }) => reservationId === reservation.id),
+    isRecent: reservation.checkOut >= addDays(today, -RECENT_DAY_COUNT),
+  }));
+  const request = (...args) => requestApi({ apiUrl, ...session }, ...args);
+  const putRecord = (path, record) => request('PUT', path, { ...record, updatedAt: now });
 
   await putRecord('/settings', SAMPLE_SETTINGS);
   for (const unit of units) await putRecord(`/units/${unit.id}`, unit);
-
-  // Nearest to today first, so the timeline is complete while the history is still loading.
-  const countDaysFromToday = ({ checkIn }) => Math.abs(countNights(today, checkIn));
-  reservations.sort((first, second) => countDaysFromToday(first) - countDaysFromToday(second));
-  const reservationQueue = reservations.values();
-
-  async function consumeQueue() {
-    for (const reservation of reservationQueue) {
-      await putRecord(`/reservations/${reservation.id}`, reservation);
-      for (const payment of payments.filter(
-        ({ reservationId }) => reservationId === reservation.id,
-      )) {
-        await putRecord(`/payments/${payment.id}`, payment);
-      }
-    }
+  await request('POST', '/imports', {
+    id: randomUUID(),
+    fileName: 'Past bookings.xlsx',
+    units: [],
+    rows: entries.filter((entry) => !entry.isRecent).map(toImportRow),
+  });
+  for (const entry of entries.filter(({ isRecent }) => isRecent)) {
+    await putRecord(`/reservations/${entry.reservation.id}`, entry.reservation);
+    for (const payment of entry.payments) await putRecord(`/payments/${payment.id}`, payment);
   }
-  await Promise.all(Array.from({ length: CONCURRENT_REQUEST_COUNT }, consumeQueue));
 }
