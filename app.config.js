@@ -54,7 +54,9 @@ module.exports = () => ({
       backgroundColor: BRAND_COLOR,
     },
     permissions: [
+      // Exact reminder times: the first is granted at install on Android 12, the second on 13+.
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_EXACT_ALARM',
       // Without it expo-sensors samples at 5 Hz on Android 12 and later, too slowly for a shake.
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
     ],

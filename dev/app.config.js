@@ -7,6 +7,5 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   ios: { supportsTablet: true },
-  web: { favicon: '../assets/images/icon.png' },
   extra: { isPremiumIncluded: false },
 };
