@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import GridText from './GridText.jsx';
+import Icon from '../../../components/Icon.jsx';
+import { getReservationTitle } from '../../../domain/reservations.js';
+import { DAY_WIDTH } from '../geometry.js';
+import { getInitials } from '../labels.js';
+
+const START_PADDING = 10;
+const END_PADDING = 6;
+
+/** The title of a bar of which `width` points are visible; one night has room only for initials. */
+export default function BarLabel({ reservation, hasConflict, width }) {
+  const title = getReservationTitle(reservation);
+  const color = reservation.status === 'confirmed' ? 'onPrimary' : 'text';
+  const conflictIcon = hasConflict && <Icon name="warning" size={13} color={color} />;
+
+  if (width <= DAY_WIDTH) {
+    return (
+      <GridText variant="label" color={color} style={[styles.initials, { width }]}>
+        {conflictIcon || getInitials(title)}
+      </GridText>
+    );
+  }
+  return (
+    <GridText variant="label" color={color} style={[styles.title, { width }]}>
+      {conflictIcon}
+      {hasConflict ? ` ${title}` : title}
+    </GridText>
+  );
+}
+
+const styles = StyleSheet.create({
+  initials: { textAlign: 'center', textTransform: 'uppercase' },
+  title: { paddingLeft: START_PADDING, paddingRight: END_PADDING },
+});

@@ -1,0 +1,36 @@
+import { memo, useMemo } from 'react';
+
+import ReservationBar from './ReservationBar.jsx';
+import { listReservationsInRange } from '../../../domain/overlap.js';
+import { createLaneLookup } from '../lanes.js';
+import { useTimelineState } from '../TimelineContext.jsx';
+
+/** The bars of one unit that are near the viewport, and the dragged one wherever it is. */
+function UnitBars({ unit, unitReservations, ...barProps }) {
+  const mountedRange = useTimelineState((state) => state.mountedRange);
+  const highlightedId = useTimelineState((state) => state.highlightedReservationId);
+  const draggedReservation = useTimelineState(({ dragOrigin }) =>
+    dragOrigin?.unitId === unit.id ? dragOrigin.reservation : undefined,
+  );
+  const getLane = useMemo(() => createLaneLookup(unitReservations), [unitReservations]);
+
+  const reservations = listReservationsInRange(unitReservations, mountedRange);
+  if (draggedReservation && !reservations.some(({ id }) => id === draggedReservation.id)) {
+    reservations.push(draggedReservation);
+  }
+
+  return reservations.map((reservation) => (
+    <ReservationBar
+      key={reservation.id}
+      reservation={reservation}
+      unit={unit}
+      lane={getLane(reservation)}
+      hatchedRange={reservation.status === 'blocked' ? mountedRange : undefined}
+      isHighlighted={reservation.id === highlightedId}
+      isDragged={reservation.id === draggedReservation?.id}
+      {...barProps}
+    />
+  ));
+}
+
+export default memo(UnitBars);

@@ -1,0 +1,145 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { clamp, DAY_WIDTH, getDateAt, getDateX, getRangeWidth, ROW_HEIGHT } from './geometry.js';
+import { widenRange } from './timelineRange.js';
+import {
+  FOCUS_X,
+  getFocusDate,
+  getMountedRange,
+  getMountedRows,
+  NO_OVERSCAN,
+  OVERSCAN,
+} from './windowing.js';
+
+/** A longer jump is instant, because an animation would pass over unmounted dates. */
+const MAX_ANIMATED_DISTANCE = 2 * OVERSCAN.x;
+
+/**
+ * Tracks the grid's two scroll views outside React. It keeps `range`, `focusDate`, `isJumping`,
+ * `isAtTop`, `firstCellX` (the cell edge nearest to the left edge of the viewport), `mountedRange`
+ * and `mountedRows` of `store` current. Each keeps its identity while unchanged.
+ */
+export function createViewport(store, { periodRange: initialRange, date: initialDate, size }) {
+  const scrollViews = { x: null, y: null };
+  const offset = { x: 0, y: 0 };
+  let periodRange = initialRange;
+  let viewportSize = size;
+  let contentHeight = 0;
+  // The first render mounts only what is visible; the first layout event adds the rest.
+  let overscan = NO_OVERSCAN;
+  /** The target of the last programmatic scroll, until the owner scrolls. */
+  let jumpX = null;
+
+  const getRange = () => store.getState().range;
+  const getTargetX = () => jumpX ?? offset.x;
+  const clampX = (x, range) => clamp(x, 0, getRangeWidth(range) - viewportSize.width);
+  const clampY = (y) => clamp(y, 0, contentHeight - viewportSize.height);
+
+  function publishState(changes) {
+    const state = { ...store.getState(), ...changes };
+    const nextState = {
+      ...state,
+      isJumping: jumpX !== null,
+      isAtTop: offset.y < 1,
+      firstCellX: Math.round(getTargetX() / DAY_WIDTH) * DAY_WIDTH,
+      mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan.x, state.range),
+      mountedRows: getMountedRows(offset.y, viewportSize.height, overscan.y),
+    };
+    store.setState(replaceEqualDeep(store.getState(), nextState), true);
+  }
+
+  /** After a change of range, `restoreOffset` scrolls once the new content has rendered. */
+  function jumpTo(x, range, focusDate) {
+    const isSameRange = replaceEqualDeep(getRange(), range) === getRange();
+    jumpX = clampX(x, range);
+    publishState({ range, focusDate });
+    if (isSameRange) {
+      const isNear = Math.abs(jumpX - offset.x) <= MAX_ANIMATED_DISTANCE;
+      scrollViews.x?.scrollTo({ x: jumpX, animated: isNear && store.getState().isMotionEnabled });
+    }
+  }
+
+  function showDate(date, baseRange = getRange()) {
+    const range = widenRange(baseRange, date);
+    jumpTo(getDateX(date, range) - FOCUS_X, range, date);
+  }
+
+  showDate(initialDate, periodRange);
+  offset.x = jumpX;
+
+  return {
+    initialOffset: { ...offset },
+    getOffset: () => ({ ...offset }),
+    getSize: () => viewportSize,
+    getVisibleRange: () => ({
+      start: getDateAt(getTargetX(), getRange()),
+      end: getDateAt(getTargetX() + viewportSize.width - 1, getRange()),
+    }),
+
+    /** Widens the range if it does not include `date`. */
+    showDate: (date) => showDate(date),
+    /** Also ends a widened range. */
+    showToday: (today) => showDate(today, periodRange),
+
+    showRow(rowIndex) {
+      const rowY = rowIndex * ROW_HEIGHT;
+      if (rowY < offset.y || rowY + ROW_HEIGHT > offset.y + viewportSize.height) {
+        const y = clampY(rowY - (viewportSize.height - ROW_HEIGHT) / 2);
+        scrollViews.y?.scrollTo({ y, animated: false });
+      }
+    },
+
+    /** Returns the offset after clamping it to the content. */
+    scrollToOffset({ x, y }) {
+      const clampedOffset = { x: clampX(x, getRange()), y: clampY(y) };
+      scrollViews.x?.scrollTo({ x: clampedOffset.x, animated: false });
+      scrollViews.y?.scrollTo({ y: clampedOffset.y, animated: false });
+      return clampedOffset;
+    },
+
+    /** Keeps the visible dates where they are. */
+    setPeriodRange(nextPeriodRange) {
+      const { range: previousRange, focusDate } = store.getState();
+      periodRange = nextPeriodRange;
+      const range = widenRange(periodRange, focusDate);
+      jumpTo(getDateX(previousRange.start, range) + getTargetX(), range, focusDate);
+    },
+
+    restoreOffset() {
+      scrollViews.x?.scrollTo({ x: getTargetX(), animated: false });
+    },
+
+    attachHorizontalScrollView(scrollView) {
+      scrollViews.x = scrollView;
+    },
+    attachVerticalScrollView(scrollView) {
+      scrollViews.y = scrollView;
+    },
+    setContentHeight(height) {
+      contentHeight = height;
+    },
+    setSize(nextSize) {
+      viewportSize = nextSize;
+      overscan = OVERSCAN;
+      publishState();
+    },
+    cancelJump() {
+      jumpX = null;
+    },
+
+    handleHorizontalScroll({ nativeEvent }) {
+      const { x } = nativeEvent.contentOffset;
+      // A jump only approaches its target, so any other movement comes from the owner.
+      if (jumpX !== null && Math.abs(x - jumpX) > Math.max(1, Math.abs(offset.x - jumpX))) {
+        jumpX = null;
+      }
+      offset.x = x;
+      publishState(jumpX === null && { focusDate: getFocusDate(x, viewportSize.width, getRange()) });
+    },
+
+    handleVerticalScroll({ nativeEvent }) {
+      offset.y = nativeEvent.contentOffset.y;
+      publishState();
+    },
+  };
+}
