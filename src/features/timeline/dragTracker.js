@@ -47,7 +47,10 @@ export function createDragTracker(viewport, axes, beginDrag) {
     const deltaX = getVelocity('x', width) * duration;
     const deltaY = getVelocity('y', height) * duration;
     if (deltaX !== 0 || deltaY !== 0) {
-      drag.offset = viewport.scrollToOffset({ x: drag.offset.x + deltaX, y: drag.offset.y + deltaY });
+      drag.offset = viewport.scrollToOffset({
+        x: drag.offset.x + deltaX,
+        y: drag.offset.y + deltaY,
+      });
       emitMove();
     }
     drag.frameTime = time;

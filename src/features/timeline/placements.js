@@ -68,5 +68,7 @@ export function findMovedReservation(previousByUnitId, nextByUnitId) {
       const previousById = new Map(previousByUnitId.get(unitId)?.map((item) => [item.id, item]));
       return reservations.filter((item) => !isSamePlacement(item, previousById.get(item.id) ?? {}));
     });
-  return movedReservations.sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1))[0];
+  return movedReservations.sort((first, second) =>
+    first.updatedAt < second.updatedAt ? 1 : -1,
+  )[0];
 }

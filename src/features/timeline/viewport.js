@@ -134,7 +134,9 @@ export function createViewport(store, { periodRange: initialRange, date: initial
         jumpX = null;
       }
       offset.x = x;
-      publishState(jumpX === null && { focusDate: getFocusDate(x, viewportSize.width, getRange()) });
+      publishState(
+        jumpX === null && { focusDate: getFocusDate(x, viewportSize.width, getRange()) },
+      );
     },
 
     handleVerticalScroll({ nativeEvent }) {

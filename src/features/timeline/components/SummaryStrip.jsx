@@ -18,7 +18,11 @@ import { useOpenScreen } from '../hooks/useOpenScreen.js';
 function SummaryItem({ value, label, color, ...touchableProps }) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable aria-label={`${value} ${label.toLowerCase()}`} style={styles.item} {...touchableProps}>
+    <Touchable
+      aria-label={`${value} ${label.toLowerCase()}`}
+      style={styles.item}
+      {...touchableProps}
+    >
       <GridText adjustsFontSizeToFit variant="amount" color={color} style={styles.value}>
         {value}
       </GridText>

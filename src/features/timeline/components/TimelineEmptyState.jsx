@@ -31,7 +31,11 @@ export default function TimelineEmptyState() {
       message="Add each room, villa or apartment you rent out. Each one gets its own row."
     >
       <Button icon="add" label="Add your first unit" onPress={addUnit} />
-      <Button variant="text" label="Import from a spreadsheet" onPress={() => openScreen('Import')} />
+      <Button
+        variant="text"
+        label="Import from a spreadsheet"
+        onPress={() => openScreen('Import')}
+      />
     </EmptyState>
   );
 }

@@ -25,7 +25,10 @@ function useReorderGesture(onMove) {
       const centerOffsetY = (fromIndex + 0.5) * ROW_HEIGHT - startPoint.y;
       let toIndex = fromIndex;
       playHaptic('medium');
-      store.setState({ unitDrag: { units, fromIndex, toIndex }, dragStartOffset: viewport.getOffset() });
+      store.setState({
+        unitDrag: { units, fromIndex, toIndex },
+        dragStartOffset: viewport.getOffset(),
+      });
 
       return {
         onMove(point) {
