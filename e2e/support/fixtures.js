@@ -14,8 +14,8 @@ export function getDateFromToday(dayCount) {
 export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
 
-  // Playwright reads a fixture's dependencies from the destructuring pattern, even an empty one.
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     ({}, provide) => provide(JSON.parse(process.env.STAYLINE_TEST_SERVER)),
     { scope: 'worker' },
   ],

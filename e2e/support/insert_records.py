@@ -7,10 +7,12 @@ from uuid import UUID
 
 import django
 
+# ruff: noqa: E402 - Django must be set up before models are imported.
 django.setup()
 
-from core.text import to_camel_case
 from django.db import connection
+
+from core.text import to_camel_case
 from payments.models import Payment
 from reservations.models import Reservation
 from reservations.validation import clean_reservation

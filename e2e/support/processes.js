@@ -4,8 +4,8 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
 
-import { spawnPython } from '../../dev/server/python.js';
 import { waitForPort } from '../../dev/server/ports.js';
+import { spawnPython } from '../../dev/server/python.js';
 
 const LOG_PATH = path.resolve('test-results/server.log');
 
