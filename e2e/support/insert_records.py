@@ -7,7 +7,6 @@ from uuid import UUID
 
 import django
 
-# ruff: noqa: E402 - Django must be set up before models are imported.
 django.setup()
 
 from django.db import connection
