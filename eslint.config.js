@@ -90,7 +90,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', '**/*.mjs', 'bench/**', 'e2e/**', 'plugins/**'],
+    files: ['**/*.config.js', '**/*.mjs', 'bench/**', 'e2e/**', 'faults/**', 'plugins/**'],
     languageOptions: { globals: globals.node },
   },
 ]);
