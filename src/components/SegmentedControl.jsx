@@ -48,6 +48,6 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       paddingHorizontal: spacing.xs,
       borderRadius: radii.control - TRACK_PADDING,
     },
-    selectedSegment: { backgroundColor: colors.raisedSurface, boxShadow: shadows.card },
+    selectedSegment: { backgroundColor: colors.raisedSurface, boxShadow: shadows.control },
     label: { textAlign: 'center' },
   });

@@ -1,4 +1,4 @@
-/** Limits that the server enforces too; `limits.test.js` compares them with its OpenAPI file. */
+/** Limits that the server enforces too. */
 export const MAX_UNIT_COUNT = 500;
 export const MAX_RESERVATION_COUNT = 100_000;
 export const MAX_UNIT_NAME_LENGTH = 40;

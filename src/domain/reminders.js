@@ -6,7 +6,7 @@ import { expectsGuest, getReservationTitle } from './reservations.js';
 /** iOS keeps only 64 pending notifications for an app. */
 const MAX_REMINDER_COUNT = 60;
 
-const REMINDER_KINDS = [
+export const REMINDER_KINDS = [
   { kind: 'checkIn', flag: 'notifyCheckIn', hour: 14, title: 'Check-in today' },
   { kind: 'checkOut', flag: 'notifyCheckOut', hour: 12, title: 'Check-out today' },
 ];

@@ -113,6 +113,7 @@ function createTheme(colors, isDark) {
     radii: { small: 8, control: 12, card: 14, sheet: 24, pill: 999 },
     shadows: {
       card: '0 1px 2px rgba(17, 24, 39, 0.06)',
+      control: '0 1px 3px rgba(17, 24, 39, 0.25)',
       raised: '0 6px 18px rgba(17, 24, 39, 0.2)',
     },
     durations: { short: 150, medium: 220 },

@@ -46,7 +46,7 @@ export default function UnitListItem({ unit, isReordering, onPress, onMoveUp, on
         </>
       )}
       <Sortable.Handle>
-        <View style={styles.handle}>
+        <View testID="unit-handle" style={styles.handle}>
           <Icon name="reorder-two" size={24} color="secondary" />
         </View>
       </Sortable.Handle>
