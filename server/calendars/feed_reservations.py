@@ -77,10 +77,9 @@ def release_reservations(writer: RecordWriter, feed: CalendarFeed) -> None:
 
 def _describe_link(link: FeedLink) -> StoredReservation:
     reservation, original = link.reservation, link.original
-    dates = get_dates(reservation)
     return StoredReservation(
         id=reservation.id,
-        dates=dates,
+        dates=get_dates(reservation),
         uid=link.uid,
         guest_name=reservation.guest_name,
         is_linked=reservation.calendar_feed_id is not None,
@@ -89,9 +88,7 @@ def _describe_link(link: FeedLink) -> StoredReservation:
         is_block=reservation.status == ReservationStatus.BLOCKED,
         is_deleted=reservation.deleted_at is not None,
         is_duplicate=original is not None,
-        has_active_original=(
-            original is not None and original.holds_nights and get_dates(original).overlaps(dates)
-        ),
+        original_dates=get_dates(original) if original and original.holds_nights else None,
     )
 
 

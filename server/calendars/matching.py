@@ -26,8 +26,8 @@ class StoredReservation:
     is_deleted: bool = False
     is_duplicate: bool = False
     """Whether the owner declared it the same booking as another reservation, its original."""
-    has_active_original: bool = False
-    """Whether that original still holds one of its nights."""
+    original_dates: DateRange | None = None
+    """The nights that the original holds; None once it is cancelled or deleted."""
 
 
 @dataclass(frozen=True)
@@ -175,7 +175,8 @@ def _split_event(
     for stored in reservations:
         check_in = max(stored.dates.check_in, event_dates.check_in)
         check_out = min(stored.dates.check_out, event_dates.check_out)
-        if stored.is_block or (stored.is_linked and len(reservations) == 1):
+        is_sole = len(reservations) == 1 and stored.is_linked and not stored.is_deleted
+        if is_sole or stored.is_block:
             if stored is reservations[0]:
                 check_in = event_dates.check_in
             if stored is reservations[-1]:

@@ -84,9 +84,12 @@ def _list_match_changes(match: Match) -> list[Change]:
 
 def _is_deletion_outdated(stored: StoredReservation, listed_dates: DateRange) -> bool:
     """Whether the platform holds nights that the owner did not mean to release by deleting."""
-    if not stored.is_block and not stored.dates.contains(listed_dates):
+    has_new_nights = not stored.is_block and not stored.dates.contains(listed_dates)
+    if not stored.is_duplicate:
+        return has_new_nights or stored.is_cancelled
+    if stored.original_dates is None or not stored.original_dates.overlaps(listed_dates):
         return True
-    return not stored.has_active_original and (stored.is_duplicate or stored.is_cancelled)
+    return has_new_nights and not stored.original_dates.contains(listed_dates)
 
 
 def _list_absence_changes(

@@ -141,6 +141,14 @@ def test_adopted_reservation_keeps_its_dates_inside_a_merged_event():
     ]
 
 
+def test_nights_added_to_a_deleted_reservation_are_a_new_one():
+    stored = build_stored("04-07", "04-09", is_deleted=True)
+
+    changes = reconcile_events([stored], [build_event("04-07", "04-12")])
+
+    assert changes == [CreateReservation("uid-1", build_dates("04-09", "04-12"))]
+
+
 @st.composite
 def generate_disjoint_ranges(draw):
     boundaries = draw(st.sets(st.dates(date(2031, 4, 1), date(2031, 4, 20)), max_size=10))

@@ -1,8 +1,10 @@
 import logging
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import pytest
+from django.db import connections
 from django.utils import timezone
 
 from calendars import polling
@@ -10,6 +12,7 @@ from calendars.fetching import FeedResponse
 from calendars.models import CalendarFeed
 from calendars.poll_results import Poll, record_success
 from calendars.scheduling import calculate_next_poll_time
+from calendars.selectors import list_due_feeds
 from calendars.tasks import poll_due_feeds
 from calendars.tests.builders import build_calendar, build_event_lines
 from calendars.tests.factories import CalendarFeedFactory, summarize_reservations
@@ -128,3 +131,31 @@ def test_outdated_result_is_discarded(feed, concurrent_update):
     record_success(poll, FeedResponse(build_calendar(build_event_lines()), {}))
 
     assert summarize_reservations() == []
+
+
+def test_refresh_requested_during_a_poll_stays_pending(api_client, feed):
+    poll = Poll(feed, timezone.now())
+    api_client.post(f"/calendar-feeds/{feed.id}/refresh")
+
+    record_success(poll, FeedResponse(build_calendar(), {}))
+
+    assert list_due_feeds().get().is_refreshing is True
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(("worker_name", "expected_request_count"), [("first", 1), ("second", 2)])
+def test_each_worker_runs_one_poll_loop(feed, feed_server, worker_name, expected_request_count):
+    feed_server.set_response(build_calendar(build_event_lines()))
+    ReservationFactory(unit=feed.unit)
+    request_counts = []
+
+    def run_concurrent_task(_):
+        CalendarFeed.objects.update(next_poll_at=timezone.now())
+        with ThreadPoolExecutor(1) as executor:
+            executor.submit(polling.poll_due_feeds, worker_name, lambda _: None).result()
+            executor.submit(connections.close_all)
+        request_counts.append(len(feed_server.request_headers))
+
+    polling.poll_due_feeds("first", run_concurrent_task)
+
+    assert request_counts == [expected_request_count]

@@ -136,8 +136,12 @@ def test_unlinked_reservation_is_never_cancelled():
     "fields",
     [
         {},
-        {"is_duplicate": True, "has_active_original": True},
-        {"is_duplicate": True, "has_active_original": True, "is_cancelled": True},
+        {"is_duplicate": True, "original_dates": build_dates("06-10", "06-13")},
+        {
+            "is_duplicate": True,
+            "original_dates": build_dates("06-10", "06-13"),
+            "is_cancelled": True,
+        },
     ],
 )
 def test_deleted_reservation_stays_deleted(fields):
@@ -159,3 +163,21 @@ def test_deleted_reservation_is_restored(fields, listed_check_out):
     changes = reconcile_events([stored], [build_event("06-10", listed_check_out)])
 
     assert changes[-1] == RestoreReservation(stored.id)
+
+
+@pytest.mark.parametrize(
+    ("original_dates", "is_restored"),
+    [(("06-10", "06-15"), False), (("06-10", "06-13"), True), (("07-10", "07-15"), True)],
+)
+def test_extended_duplicate_is_restored_unless_its_original_covers_it(original_dates, is_restored):
+    stored = build_stored(
+        "06-10",
+        "06-13",
+        is_deleted=True,
+        is_duplicate=True,
+        original_dates=build_dates(*original_dates),
+    )
+
+    changes = reconcile_events([stored], [build_event("06-10", "06-15")])
+
+    assert (RestoreReservation(stored.id) in changes) is is_restored

@@ -9,18 +9,16 @@ export default function CancelAction({ reservation: { id, guestName, status } })
   const { deleteReservation, saveReservation } = useRecordActions();
   const dialog = useDisclosure();
 
-  const { title, subtitle, message, confirmLabel, freeNights } =
+  const { title, message, confirmLabel, freeNights } =
     status === 'blocked'
       ? {
           title: 'Remove your block',
-          subtitle: 'Lets the guest have these nights',
           message: 'All its nights are unblocked. You can restore it from Recently deleted.',
           confirmLabel: 'Remove',
           freeNights: () => deleteReservation(id),
         }
       : {
           title: `Cancel ${guestName}`,
-          subtitle: 'Frees the nights of your own reservation',
           message: 'The reservation stays in your lists as cancelled. Remember to tell the guest.',
           confirmLabel: 'Cancel it',
           freeNights: () => saveReservation({ id, status: 'cancelled' }),
@@ -28,7 +26,12 @@ export default function CancelAction({ reservation: { id, guestName, status } })
 
   return (
     <>
-      <Row icon="close-circle-outline" title={title} subtitle={subtitle} onPress={dialog.open} />
+      <Row
+        icon="close-circle-outline"
+        title={title}
+        subtitle="Lets the platform’s guest stay"
+        onPress={dialog.open}
+      />
       <ConfirmDialog
         isVisible={dialog.isVisible}
         title={`${title}?`}

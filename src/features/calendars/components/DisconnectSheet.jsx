@@ -20,7 +20,7 @@ export default function DisconnectSheet({ feed, upcomingCount, onClose }) {
     <>
       <Notice message={deletion.error?.message} />
       <Button
-        label="Disconnect"
+        label="Disconnect calendar"
         variant="danger"
         isLoading={deletion.isPending}
         onPress={() => deletion.mutate({ feedId: feed.id, deleteUpcoming }, { onSuccess: onClose })}

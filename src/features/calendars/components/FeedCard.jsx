@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import DisconnectSheet from './DisconnectSheet.jsx';
 import PlatformTile from './PlatformTile.jsx';
+import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
-import Button from '../../../components/Button.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext.jsx';
 import { useDisclosure } from '../../../hooks/useDisclosure.js';

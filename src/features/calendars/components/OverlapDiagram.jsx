@@ -44,7 +44,7 @@ export default function OverlapDiagram({ reservation, otherReservation }) {
             key={item.id}
             style={[
               styles.bar,
-              unit && { backgroundColor: unit.color },
+              unit && item === otherReservation && { backgroundColor: unit.color },
               getSpanStyle(item, combinedDates),
             ]}
           >
@@ -72,13 +72,10 @@ const createStyles = ({ colors, radii, spacing }) =>
       position: 'absolute',
       top: 0,
       bottom: 0,
-      borderWidth: 1,
-      borderStyle: 'dashed',
-      borderColor: colors.danger,
       borderRadius: radii.small,
       backgroundColor: colors.dangerTint,
     },
-    bar: { overflow: 'hidden', borderRadius: radii.small, backgroundColor: colors.primary },
+    bar: { overflow: 'hidden', borderRadius: radii.small, backgroundColor: colors.dangerFill },
     barLabel: { margin: spacing.sm },
     axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
   });

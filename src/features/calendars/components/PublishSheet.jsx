@@ -39,7 +39,7 @@ export default function PublishSheet({ unitId, destination, url, onClose }) {
           <StepList steps={importSteps} />
           <Notice
             tone="info"
-            message="Platforms read this address every few hours. Close the dates of a last-minute booking there yourself."
+            message="Platforms can take hours to notice a change. For a last-minute booking, close the dates there too."
           />
         </>
       ) : (

@@ -50,7 +50,7 @@ export default function ConflictResolutionScreen({ navigation, route }) {
         <EmptyState
           icon="checkmark-circle-outline"
           title="No longer double booked"
-          message="These nights now have one reservation at most."
+          message="Nothing overlaps on these nights any more."
         >
           <Button label="Done" onPress={() => navigation.goBack()} />
         </EmptyState>
