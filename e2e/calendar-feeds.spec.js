@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 
+import { createReservationFormPage } from './pages/reservationFormPage.js';
 import {
   buildCalendar,
   connectFeed,
@@ -73,9 +74,9 @@ test('a name and price entered offline survive a change of dates', async ({
   await setOffline(true);
 
   await touch.tap(getButton(page, /^Airbnb guest, Loft/));
-  await page.getByLabel('Guest name').fill('Ken Ito');
-  await page.getByLabel('Nightly fee').fill('90');
-  await getButton(page, 'Save').click();
+  const form = createReservationFormPage(page);
+  await form.fillFields({ guestName: 'Ken Ito', nightlyFee: '90' });
+  await form.saveReservation();
   feed.body = buildCalendar([{ days: [1, 4] }]);
   await refreshFeed(owner, storedFeed);
   await setOffline(false);
@@ -98,8 +99,8 @@ test('"Not a guest" turns a closure into a block for good', async ({
   const { page, touch } = await openApp();
 
   await touch.tap(getButton(page, /^Booking.com guest, Loft/));
-  await getButton(page, /^Not a guest/).click();
-  await page.getByRole('dialog').getByRole('button').last().click();
+  await getButton(page, 'Not a guest').click();
+  await getButton(page, 'Make it a block').click();
   await expect(getButton(page, /^Blocked, Loft/)).toBeVisible();
   feed.body = buildClosure([1, 4]);
   await refreshFeed(owner, storedFeed);

@@ -29,7 +29,7 @@ async function openUnitCalendars({ calendarFeeds = [], publishedCalendars = [] }
   const calendars = { calendarFeeds, publishedCalendars };
   server.setRoute('GET /units/:id/calendars', () => ({ status: 200, body: calendars }));
   await openMenuEntry('Calendar sync');
-  await pressControl(/^Loft.?(Not connected|Airbnb)/);
+  await pressControl('Loft');
 
   /** Makes `route` succeed and apply `changes` to the unit's calendars; returns its handler. */
   function acceptRequest(route, changes) {
