@@ -25,7 +25,7 @@ test('reservation lists', async ({ openApp }) => {
   await captureScreen(page, 'reservations-no-match');
 
   await page.getByRole('button', { name: 'Clear search' }).click();
-  await page.getByRole('radio', { name: 'Custom dates' }).click();
+  await page.getByRole('radio', { name: 'More dates' }).click();
   await page.getByRole('button', { name: /, today/ }).click();
   await captureScreen(page, 'reservations-custom-dates');
   await page.getByRole('button', { name: /, today/ }).click();

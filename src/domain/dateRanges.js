@@ -24,6 +24,7 @@ export function getRangePresets(today) {
     allDates: { label: ALL_DATES_LABEL, range: null },
     thisMonth: { label: 'This month', range: getMonthRange(month) },
     lastMonth: { label: 'Last month', range: getMonthRange(shiftMonth(month, -1)) },
+    nextMonth: { label: 'Next month', range: getMonthRange(shiftMonth(month, 1)) },
     thisYear: { label: 'This year', range: getYearRange(year) },
     lastYear: { label: 'Last year', range: getYearRange(year - 1) },
   };

@@ -21,6 +21,7 @@ import { spacing } from '../../../styles/theme.js';
 import { useWorkbookExport } from '../hooks/useWorkbookExport.js';
 import { EXPORT_COLUMNS } from '../reservationWorkbook.js';
 
+const PRESET_NAMES = ['allDates', 'lastMonth', 'thisYear'];
 const COLUMN_LIST = EXPORT_COLUMNS.map((column) => column.header).join(', ');
 
 function FigureRow({ value, ...rowProps }) {
@@ -66,7 +67,7 @@ export default function ExportScreen() {
             </View>
           </View>
           <Section title="Check-in dates">
-            <RangeFilter range={range} onChange={setRange} />
+            <RangeFilter range={range} presetNames={PRESET_NAMES} onChange={setRange} />
           </Section>
           <Section title="In the file">
             <RowGroup>

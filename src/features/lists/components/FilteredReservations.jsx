@@ -8,6 +8,8 @@ import RangeFilter from '../../../components/RangeFilter.jsx';
 import SplitLayout from '../../../components/SplitLayout.jsx';
 import { listReservationsInRange } from '../../../domain/overlap.js';
 
+const PRESET_NAMES = ['allDates', 'thisMonth', 'lastMonth'];
+
 function describeEmptyList({ query, hasOtherDates }) {
   if (hasOtherDates) {
     return query ? `“${query}” has matches on other dates.` : 'Choose other dates to see more.';
@@ -32,7 +34,9 @@ export default function FilteredReservations({ reservations, isFilterVisible, qu
       summary={
         <>
           {searchBox}
-          {isFilterVisible && <RangeFilter range={range} onChange={setRange} />}
+          {isFilterVisible && (
+            <RangeFilter range={range} presetNames={PRESET_NAMES} onChange={setRange} />
+          )}
           <TotalsCard reservations={listedReservations} range={range} />
         </>
       }

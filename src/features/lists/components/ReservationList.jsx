@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
@@ -15,6 +15,11 @@ const PAGE_GROWTH_FACTOR = 4;
 const PAGE_THRESHOLD_IN_SCREENS = 2;
 /** The most rows that fit on a tablet without scrolling. */
 const MAX_VISIBLE_ROW_COUNT = 15;
+const VIEWABILITY_CONFIG = {
+  itemVisiblePercentThreshold: 15,
+  minimumViewTime: 0,
+  waitForInteraction: true,
+};
 
 const getReservationId = (reservation) => reservation.id;
 
@@ -58,7 +63,6 @@ export default function ReservationList({ reservations, range }) {
   const formatter = useFormatter();
   const { height } = useWindowDimensions();
   const { gutter, listStyle } = useSplitLayout();
-  const listRef = useRef(null);
   const page = usePagedRows(reservations, findTodayIndex(reservations, useToday()));
 
   // A list that fits on screen never scrolls to its anchor, so the rows above it are visible.
@@ -70,10 +74,9 @@ export default function ReservationList({ reservations, range }) {
   const [topTitle, setTopTitle] = useState(null);
   const initialTitle = getTitle(page.rows[mayFitOnScreen ? 0 : page.anchorIndex]);
 
-  function updateTopTitle() {
-    const topReservation = page.rows[listRef.current.getFirstVisibleIndex()];
-    if (topReservation) {
-      setTopTitle(getTitle(topReservation));
+  function updateTopTitle({ viewableItems: [topRow] }) {
+    if (topRow?.item) {
+      setTopTitle(getTitle(topRow.item));
     }
   }
 
@@ -101,7 +104,6 @@ export default function ReservationList({ reservations, range }) {
     <>
       <SectionHeading title={topTitle ?? initialTitle} style={{ marginHorizontal: gutter }} />
       <FlashList
-        ref={listRef}
         data={page.rows}
         keyExtractor={getReservationId}
         renderItem={renderRow}
@@ -112,7 +114,8 @@ export default function ReservationList({ reservations, range }) {
         onStartReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
         onEndReached={page.addLaterRows}
         onEndReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
-        onScroll={updateTopTitle}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={updateTopTitle}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listStyle}

@@ -30,7 +30,7 @@ export default function TotalsCard({ reservations, range }) {
           style={styles.figure}
         />
         <Figure
-          label="Confirmed reservations"
+          label="Reservations"
           value={formatInteger(reservationCount)}
           style={styles.figure}
         />
@@ -58,6 +58,6 @@ const createStyles = ({ colors, spacing }) =>
       justifyContent: 'space-between',
       columnGap: spacing.md,
     },
-    figure: { maxWidth: '100%' },
+    figure: { minWidth: '30%', maxWidth: '100%' },
     footer: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
   });

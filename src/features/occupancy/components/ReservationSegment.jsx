@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Hatching from '../../../components/Hatching.jsx';
 import Touchable from '../../../components/Touchable.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
-import { useStyles } from '../../../contexts/ThemeContext.jsx';
+import { useStyles, useTheme } from '../../../contexts/ThemeContext.jsx';
 import { getReservationTitle, STATUS_LABELS } from '../../../domain/reservations.js';
 import { sizes } from '../../../styles/theme.js';
 import { getCellFrame, SEGMENT_HEIGHT, WEEK_HEIGHT } from '../calendarMetrics.js';
@@ -13,6 +13,9 @@ const HIT_SLOP = { top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP };
 const END_RADIUS = SEGMENT_HEIGHT / 2;
 const END_INSET = 2;
 const OUTLINE_WIDTH = 2;
+const MAX_CELL_WIDTH = 100;
+/** 12% opacity, as the suffix of a hex colour. */
+const TINT_ALPHA = '1f';
 
 function describeSegment({ reservation, hasFirstNight }, { formatCount, formatLongDateRange }) {
   const title = getReservationTitle(reservation);
@@ -30,12 +33,13 @@ function describeSegment({ reservation, hasFirstNight }, { formatCount, formatLo
 
 /** One of `listOccupancySegments`: solid, outlined when tentative, or hatched when blocked. */
 export default function ReservationSegment({ segment, color, onPress }) {
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const formatter = useFormatter();
   const { reservation, weekIndex, columnIndex, nightCount } = segment;
   const statusStyles = {
     confirmed: { borderColor: color, backgroundColor: color },
-    tentative: { borderColor: color },
+    tentative: { borderColor: color, backgroundColor: color + TINT_ALPHA },
     blocked: styles.blockedShape,
   };
 
@@ -54,7 +58,9 @@ export default function ReservationSegment({ segment, color, onPress }) {
           segment.hasLastNight && styles.roundEnd,
         ]}
       >
-        {reservation.status === 'blocked' && <Hatching />}
+        {reservation.status === 'blocked' && (
+          <Hatching startX={0} endX={nightCount * MAX_CELL_WIDTH} color={colors.controlTrack} />
+        )}
       </View>
     </Touchable>
   );
@@ -67,9 +73,12 @@ const createStyles = ({ colors }) =>
       marginTop: (WEEK_HEIGHT - SEGMENT_HEIGHT) / 2,
       borderTopWidth: OUTLINE_WIDTH,
       borderBottomWidth: OUTLINE_WIDTH,
-      backgroundColor: colors.surface,
     },
-    blockedShape: { overflow: 'hidden', borderColor: colors.controlTrack },
+    blockedShape: {
+      overflow: 'hidden',
+      borderColor: colors.controlTrack,
+      backgroundColor: colors.subtle,
+    },
     roundStart: {
       marginLeft: END_INSET,
       borderLeftWidth: OUTLINE_WIDTH,

@@ -10,8 +10,8 @@ const RING_WIDTH_RATIO = 0.12;
 const SELECTION_GROWTH = 5;
 const UNSELECTED_OPACITY = 0.4;
 /** The average advance of a bold Inter figure in an amount, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.62;
-const MAX_TOTAL_FONT_SIZE = 24;
+const CHARACTER_WIDTH_RATIO = 0.65;
+const MAX_TOTAL_FONT_SIZE = 22;
 
 /**
  * One slice for each of `entries` (from `listRevenueByUnit`) around `totalText`. A tap calls

@@ -20,7 +20,7 @@ function NoRevenueCard() {
         No revenue in this range
       </AppText>
       <AppText color="secondary" style={styles.emptyText}>
-        A confirmed reservation counts on its check-in day. Add one, or choose other dates.
+        Revenue counts on the check-in day. Add a reservation or choose other dates.
       </AppText>
     </Card>
   );

@@ -18,7 +18,7 @@ import RangeStepper from '../components/RangeStepper.jsx';
 import UnitRevenueList from '../components/UnitRevenueList.jsx';
 import { useRevenue } from '../hooks/useRevenue.js';
 
-const PRESET_NAMES = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'allDates'];
+const PRESET_NAMES = ['thisMonth', 'lastMonth', 'thisYear'];
 const MIN_CHART_SIZE = 170;
 /** The chart's share of the window's height. */
 const CHART_HEIGHT_RATIOS = { aboveList: 0.27, belowFilter: 0.6, besideList: 0.72 };
