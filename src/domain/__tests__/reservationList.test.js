@@ -1,0 +1,26 @@
+import { buildFormatter, buildReservation } from '../../../test/builders.js';
+import { findTodayIndex, getSectionTitle } from '../reservationList.js';
+
+const reservations = [
+  buildReservation({ checkIn: '2031-05-28', checkOut: '2031-06-02' }),
+  buildReservation({ checkIn: '2031-06-10', checkOut: '2031-06-13' }),
+  buildReservation({ checkIn: '2031-06-20', checkOut: '2031-06-22' }),
+];
+
+test.each([
+  ['the first reservation when all are ahead', '2031-01-01', 0],
+  ['the next arrival', '2031-06-05', 1],
+  ['a reservation in progress', '2031-06-11', 1],
+  ['a reservation that ends today', '2031-06-13', 1],
+  ['the last reservation when all are past', '2031-12-01', 2],
+])('a list opens at %s', (_name, today, expectedIndex) => {
+  expect(findTodayIndex(reservations, today)).toBe(expectedIndex);
+});
+
+test.each([
+  [null, 'May 2031'],
+  [{ start: '2031-05-28', end: '2031-06-30' }, 'May 2031'],
+  [{ start: '2031-05-29', end: '2031-06-30' }, 'Arrived earlier · not in totals'],
+])('with the range %j, a check-in on 28 May is under "%s"', (range, expectedTitle) => {
+  expect(getSectionTitle(reservations[0], range, buildFormatter())).toBe(expectedTitle);
+});
