@@ -1,4 +1,5 @@
 import { createReservationFormPage, pressCalendarDate } from '../pages/reservationFormPage.js';
+import { createTimelinePage } from '../pages/timelinePage.js';
 import { registerOwner } from '../support/registerOwner.js';
 import { captureScreen, getDateFromToday, test } from '../support/screenshots.js';
 
@@ -21,7 +22,7 @@ test('arrivals and departures', async ({ openApp }) => {
   await openMenuEntry('Arrivals and departures');
   await captureScreen(page, 'arrivals');
 
-  await page.getByRole('button', { name: 'Today, ' }).click();
+  await page.getByRole('button', { name: /^Today, / }).click();
   await pressCalendarDate(page.getByRole('dialog'), getDateFromToday(700));
   await captureScreen(page, 'arrivals-empty');
 });
@@ -49,10 +50,11 @@ test('recently deleted', async ({ openApp, server }) => {
 test('needs attention', async ({ openApp, server }) => {
   const owner = await registerOwner(server);
   const unit = await owner.saveUnit();
-  const { page, setOffline } = await openApp({ owner });
+  const device = await openApp({ owner });
+  const { page, setOffline } = device;
   const form = createReservationFormPage(page);
   await setOffline(true);
-  await form.openNew();
+  await createTimelinePage(device).tapCell(unit.name, getDateFromToday(1));
   await form.fillFields({ guestName: 'Ken Ito', nightlyFee: '90' });
   await form.saveReservation();
   await owner.saveReservation({

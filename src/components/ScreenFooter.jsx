@@ -9,12 +9,20 @@ import { spacing } from '../styles/theme.js';
 /** The bar at the bottom of a screen that holds its main action. It rises with the keyboard. */
 export default function ScreenFooter({ onHeightChange, children }) {
   const styles = useStyles(createStyles);
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const { paddingHorizontal } = useContentStyle();
   const paddingVertical = useLayout().isPhoneLandscape ? spacing.xs : spacing.md;
+  // The background extends under the safe areas that `Screen` keeps free.
+  const safeAreaFill = {
+    marginLeft: -left,
+    marginRight: -right,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: bottom,
+  };
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <View style={[styles.footer, { paddingBottom: bottom }]}>
+      <View style={[styles.footer, safeAreaFill]}>
         <View
           onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
           style={[styles.content, { paddingHorizontal, paddingVertical }]}

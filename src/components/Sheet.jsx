@@ -15,7 +15,7 @@ const ENTRY_DISTANCE = 240;
 const DISMISS_DISTANCE = 80;
 const DRAG_ACTIVATION_DISTANCE = 8;
 
-function SheetPanel({ title, footer, onClose, children }) {
+function SheetPanel({ title, height, footer, onClose, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const entryProgress = useEntryProgress();
@@ -38,7 +38,7 @@ function SheetPanel({ title, footer, onClose, children }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.container, { marginTop: insets.top }]}>
-      <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, position]}>
+      <Animated.View style={[styles.panel, { height, paddingBottom: insets.bottom }, position]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <View style={styles.handle} />
@@ -59,13 +59,14 @@ function SheetPanel({ title, footer, onClose, children }) {
   );
 }
 
-/** A bottom sheet with scrolling `children`, which mount each time that it opens. */
-export default function Sheet({ isVisible, title, footer, onClose, children }) {
+/**
+ * A bottom sheet with scrolling `children`, which mount each time that it opens. A fixed `height`
+ * keeps its controls in place while its content changes.
+ */
+export default function Sheet({ isVisible, ...panelProps }) {
   return (
-    <Overlay isVisible={isVisible} label={title} onClose={onClose}>
-      <SheetPanel title={title} footer={footer} onClose={onClose}>
-        {children}
-      </SheetPanel>
+    <Overlay isVisible={isVisible} label={panelProps.title} onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
     </Overlay>
   );
 }

@@ -44,7 +44,7 @@ export function getNextSortOrder(units) {
 export function describeUnitOffer({ defaultNightlyFeeCents, maxGuestCount }, { formatMoney }) {
   return [
     defaultNightlyFeeCents !== null && `${formatMoney(defaultNightlyFeeCents)} a night`,
-    maxGuestCount !== null && `Sleeps ${maxGuestCount}`,
+    maxGuestCount !== null && `Sleeps\u00a0${maxGuestCount}`,
   ]
     .filter(Boolean)
     .join(' · ');

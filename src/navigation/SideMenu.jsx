@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MENU_ENTRIES } from './menuEntries.js';
+import { LANDSCAPE_MENU_ENTRIES, MENU_ENTRIES } from './menuEntries.js';
 import SyncStatusLine from './SyncStatusLine.jsx';
 import AppText from '../components/AppText.jsx';
 import Badge from '../components/Badge.jsx';
@@ -15,6 +15,7 @@ import Touchable from '../components/Touchable.jsx';
 import { usePremium } from '../contexts/PremiumContext.jsx';
 import { useStyles } from '../contexts/ThemeContext.jsx';
 import { useEntryProgress } from '../hooks/useEntryProgress.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { useSettings } from '../hooks/useRecords.js';
 import { useSession } from '../hooks/useSession.js';
 
@@ -45,6 +46,7 @@ function MenuPanel({ onClose }) {
   const navigation = useNavigation();
   const { top, bottom, left } = useSafeAreaInsets();
   const { isPremium, requirePremium } = usePremium();
+  const entries = useLayout().isPhoneLandscape ? LANDSCAPE_MENU_ENTRIES : MENU_ENTRIES;
   const entryProgress = useEntryProgress();
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: (entryProgress.get() - 1) * PANEL_WIDTH }],
@@ -69,7 +71,7 @@ function MenuPanel({ onClose }) {
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom }]}>
         <MenuHeader onClose={onClose} />
         <View style={styles.entries}>
-          {MENU_ENTRIES.map((entry) => (
+          {entries.map((entry) => (
             <Touchable
               key={entry.label}
               aria-label={entry.label}

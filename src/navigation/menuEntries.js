@@ -13,3 +13,9 @@ export const MENU_ENTRIES = [
   { label: 'Settings', icon: 'settings-outline', route: 'Settings' },
   { label: 'Upgrade', icon: 'star-outline', route: 'Upgrade' },
 ];
+
+/** Phone landscape has no tab bar, so the menu also takes over its centre button. */
+export const LANDSCAPE_MENU_ENTRIES = [
+  { label: 'New reservation', icon: 'add-circle-outline', route: 'ReservationEdit' },
+  ...MENU_ENTRIES,
+];

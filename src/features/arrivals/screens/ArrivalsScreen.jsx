@@ -8,14 +8,13 @@ import PeriodHeader from '../../../components/PeriodHeader.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SwipeArea from '../../../components/SwipeArea.jsx';
 import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
-import { useStyles } from '../../../contexts/ThemeContext.jsx';
 import { addDays } from '../../../domain/dates.js';
 import { useDisclosure } from '../../../hooks/useDisclosure.js';
 import { useContentStyle } from '../../../hooks/useLayout.js';
+import { spacing } from '../../../styles/theme.js';
 import DailySchedule from '../components/DailySchedule.jsx';
 
 export default function ArrivalsScreen() {
-  const styles = useStyles(createStyles);
   const { paddingHorizontal } = useContentStyle();
   const { formatDateWithWeekday } = useFormatter();
   const today = useToday();
@@ -63,13 +62,7 @@ export default function ArrivalsScreen() {
   );
 }
 
-const createStyles = ({ colors }) =>
-  StyleSheet.create({
-    dateBar: {
-      paddingVertical: 2,
-      borderBottomWidth: 1,
-      borderBottomColor: colors.border,
-      backgroundColor: colors.surface,
-    },
-    schedule: { flex: 1 },
-  });
+const styles = StyleSheet.create({
+  dateBar: { paddingTop: spacing.xs },
+  schedule: { flex: 1 },
+});

@@ -9,21 +9,20 @@ import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
 import { listFreeUnits, listNearbyOffers } from '../../../domain/availability.js';
 import { countNights } from '../../../domain/dates.js';
 import { MAX_NIGHT_COUNT } from '../../../domain/limits.js';
-import { describeUnitOffer } from '../../../domain/units.js';
 import { useReservationsByUnitId, useUnits } from '../../../hooks/useRecords.js';
 
 function FreeUnitRow({ unit, nightCount, onBook }) {
-  const formatter = useFormatter();
+  const { formatMoney } = useFormatter();
   const feeCents = unit.defaultNightlyFeeCents;
   return (
     <Row
       leading={<UnitSwatch color={unit.color} />}
       title={unit.name}
-      subtitle={describeUnitOffer(unit, formatter)}
+      subtitle={feeCents !== null && `${formatMoney(feeCents)} a night`}
       trailing={
         <>
           {feeCents !== null && (
-            <AppText variant="amount">{formatter.formatMoney(feeCents * nightCount)}</AppText>
+            <AppText variant="amount">{formatMoney(feeCents * nightCount)}</AppText>
           )}
           <Button
             isCompact

@@ -10,6 +10,8 @@ import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { MAX_PERSON_COUNT } from '../../../domain/limits.js';
 import AvailabilityResults from './AvailabilityResults.jsx';
 
+const SHEET_HEIGHT = 600;
+
 function AvailabilitySearch({ onBook }) {
   const { formatDateWithWeekday } = useFormatter();
   const [dates, setDates] = useState({});
@@ -65,7 +67,7 @@ export default function AvailabilitySheet({ isVisible, onClose }) {
   }
 
   return (
-    <Sheet isVisible={isVisible} title="Find a free unit" onClose={onClose}>
+    <Sheet isVisible={isVisible} title="Find a free unit" height={SHEET_HEIGHT} onClose={onClose}>
       <AvailabilitySearch onBook={openReservationForm} />
     </Sheet>
   );
