@@ -79,9 +79,7 @@ test('gestures in progress', async ({ openApp }) => {
     { ...paolo, x: paolo.x + 110 },
   );
   await captureHoldAndDrag(
-    'timeline-swap',
-    await getPoint('Bungalow 2', 0),
-    await getPoint('Room 1', 0),
+    'timeline-swap', await getPoint('Garden Villa', 2), await getPoint('Room 1', 2),
   );
   await captureHoldAndDrag(
     'timeline-reorder',
