@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { createReservationFormPage } from './pages/reservationFormPage.js';
 import { createTimelinePage } from './pages/timelinePage.js';
 import { test as baseTest, expect } from './support/fixtures.js';
 
@@ -14,30 +15,35 @@ const ROOM_NAMES = Array.from({ length: 24 }, (_, index) => `Room ${index + 1}`)
 const test = baseTest.extend({
   /** Each of `reservations` is `[unitName, guestName, checkIn, checkOut]`. */
   async openTimeline({ openApp, owner }, provide) {
-    await provide(async ({ unitNames = ['Garden Villa', 'Loft'], reservations = [], ...options } = {}) => {
-      const units = await Promise.all(unitNames.map((name) => owner.saveUnit({ name })));
-      for (const [unitName, guestName, checkIn, checkOut] of reservations) {
-        const unitId = units.find(({ name }) => name === unitName).id;
-        await owner.saveReservation({ unitId, guestName, checkIn, checkOut });
-      }
-      const device = await openApp({ now: NOW, ...options });
-      const timeline = createTimelinePage(device);
-      await expect(timeline.getDayHeader('2031-06-10')).toBeInViewport();
+    await provide(
+      async ({ unitNames = ['Garden Villa', 'Loft'], reservations = [], ...options } = {}) => {
+        const units = await Promise.all(unitNames.map((name) => owner.saveUnit({ name })));
+        for (const [unitName, guestName, checkIn, checkOut] of reservations) {
+          const unitId = units.find(({ name }) => name === unitName).id;
+          await owner.saveReservation({ unitId, guestName, checkIn, checkOut });
+        }
+        const device = await openApp({ now: NOW, ...options });
+        const timeline = createTimelinePage(device);
+        await expect(timeline.getDayHeader('2031-06-10')).toBeInViewport();
 
-      async function readStoredPlacement(guestName) {
-        const records = await owner.listRecords('reservations');
-        const { unitId, checkIn, checkOut } = records.find((record) => record.guestName === guestName);
-        return [units.find(({ id }) => id === unitId).name, checkIn, checkOut];
-      }
+        async function readStoredPlacement(guestName) {
+          const records = await owner.listRecords('reservations');
+          const { unitId, checkIn, checkOut } = records.find(
+            (record) => record.guestName === guestName,
+          );
+          return [units.find(({ id }) => id === unitId).name, checkIn, checkOut];
+        }
 
-      async function dragCell(source, target) {
-        const sourcePoint = await timeline.getCellPoint(...source);
-        await device.touch.holdAndDrag(sourcePoint, await timeline.getCellPoint(...target));
-      }
+        async function dragCell(source, target) {
+          const sourcePoint = await timeline.getCellPoint(...source);
+          await device.touch.holdAndDrag(sourcePoint, await timeline.getCellPoint(...target));
+        }
 
-      const listSounds = () => device.page.evaluate(() => globalThis.stayline.services.sounds.playedKinds);
-      return { ...device, timeline, dragCell, listSounds, readStoredPlacement };
-    });
+        const listSounds = () =>
+          device.page.evaluate(() => globalThis.stayline.services.sounds.playedKinds);
+        return { ...device, timeline, dragCell, listSounds, readStoredPlacement };
+      },
+    );
   },
 });
 
@@ -75,14 +81,21 @@ test.describe('booking', () => {
     await expect(page.getByLabel('Guest name')).toHaveValue('Marta Silva');
   });
 
-  test('a reservation saved outside the visible dates scrolls into view', async ({ openTimeline }) => {
-    const { page, timeline } = await openTimeline();
-    await timeline.scrollToDate('2031-08-20');
+  test('a reservation saved outside the visible dates scrolls into view', async ({
+    openTimeline,
+  }) => {
+    const { page, timeline } = await openTimeline({ unitNames: ROOM_NAMES });
+    const form = createReservationFormPage(page);
+    await form.openNew();
+    await form.fillFields({
+      guestName: 'Eva Horvat',
+      unitName: 'Room 20',
+      checkIn: '2032-01-05',
+      checkOut: '2032-01-08',
+      nightlyFee: '80',
+    });
 
-    await getButton(page, 'New reservation').tap();
-    await page.getByLabel('Guest name').fill('Eva Horvat');
-    await page.getByLabel('Nightly fee').fill('80');
-    await getButton(page, 'Save').tap();
+    await form.saveReservation();
 
     await expect(timeline.getBar('Eva Horvat')).toBeInViewport();
   });
@@ -96,16 +109,25 @@ test.describe('moving a reservation', () => {
     await touch.holdAndDrag(barEnd, { ...barEnd, x: barEnd.x + 80 });
 
     await expect(timeline.getBar('9 to 14 June, 5 nights')).toBeVisible();
-    await expect.poll(() => readStoredPlacement('Marta Silva')).toEqual(['Garden Villa', '2031-06-09', '2031-06-14']);
+    await expect
+      .poll(() => readStoredPlacement('Marta Silva'))
+      .toEqual(['Garden Villa', '2031-06-09', '2031-06-14']);
   });
 
   test('dragging a bar changes its unit and dates', async ({ openTimeline }) => {
-    const { timeline, dragCell, readStoredPlacement } = await openTimeline({ reservations: [MARTA] });
+    const { timeline, dragCell, readStoredPlacement } = await openTimeline({
+      reservations: [MARTA],
+    });
 
     await dragCell(['Garden Villa', '2031-06-10'], ['Loft', '2031-06-12']);
 
-    await expect.poll(() => readStoredPlacement('Marta Silva')).toEqual(['Loft', '2031-06-11', '2031-06-14']);
-    expect(await timeline.readBarNights('Marta Silva')).toEqual({ firstNight: '2031-06-11', lastNight: '2031-06-13' });
+    await expect
+      .poll(() => readStoredPlacement('Marta Silva'))
+      .toEqual(['Loft', '2031-06-11', '2031-06-14']);
+    expect(await timeline.readBarNights('Marta Silva')).toEqual({
+      firstNight: '2031-06-11',
+      lastNight: '2031-06-13',
+    });
   });
 
   test('Undo puts a moved bar back', async ({ openTimeline }) => {
@@ -122,7 +144,9 @@ test.describe('moving a reservation', () => {
 
     await dragCell(['Garden Villa', '2031-06-10'], ['Garden Villa', '2031-06-12']);
 
-    await expect(page.getByText('Not changed. Overlaps with Amara Obi (13 – 16 Jun).')).toBeVisible();
+    await expect(
+      page.getByText('Not changed. Overlaps with Amara Obi (13 – 16 Jun).'),
+    ).toBeVisible();
     await expect(timeline.getBar('Marta Silva, Garden Villa, 9 to 12 June')).toBeVisible();
   });
 
@@ -214,7 +238,9 @@ test.describe('navigation', () => {
     await expect(timeline.getDayHeader('2031-06-10')).toBeInViewport();
   });
 
-  test('the title, indicators and sound follow a scroll into the next month', async ({ openTimeline }) => {
+  test('the title, indicators and sound follow a scroll into the next month', async ({
+    openTimeline,
+  }) => {
     const { timeline, listSounds } = await openTimeline({ reservations: [KEN] });
     await expect(timeline.getUnitCard('Loft')).toHaveAccessibleName('Loft, 10.0%, 27 free');
 
@@ -247,9 +273,9 @@ test.describe('navigation', () => {
   test('Go to date widens the range until Today', async ({ openTimeline }) => {
     const { page, timeline } = await openTimeline();
 
-    await (await timeline.findDateInSheet('2033-02-14')).tap();
+    await timeline.goToDate('2033-02-14');
     await expect(timeline.getDayHeader('2033-02-14')).toBeInViewport();
-    await (await timeline.findDateInSheet('2030-11-05')).tap();
+    await timeline.goToDate('2030-11-05');
     await expect(timeline.getDayHeader('2030-11-05')).toBeInViewport();
     await getButton(page, 'Today').tap();
 
@@ -276,6 +302,9 @@ test('Screenshot saves the chosen month as a PNG', async ({ openTimeline }) => {
   await getButton(page, 'July 2031').tap();
 
   const png = await readFile(await (await downloadPromise).path());
-  expect({ width: png.readUInt32BE(16), height: png.readUInt32BE(20) }).toEqual({ width: 2880, height: 488 });
+  expect({ width: png.readUInt32BE(16), height: png.readUInt32BE(20) }).toEqual({
+    width: 2880,
+    height: 488,
+  });
   await expect(page.getByText('July 2031 saved to Photos')).toBeVisible();
 });

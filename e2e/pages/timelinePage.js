@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { MONTH_NAMES } from '../../src/domain/dateFormatter.js';
-import { addDays, countNights, splitDate } from '../../src/domain/dates.js';
+import { pressCalendarDate } from './reservationFormPage.js';
+import { addDays, countNights } from '../../src/domain/dates.js';
 import { DAY_WIDTH } from '../../src/features/timeline/geometry.js';
 
 const DAY_ID_PREFIX = 'day-';
@@ -120,22 +120,9 @@ export function createTimelinePage({ page, touch }) {
       return { start, end: await readDate(dayHeaders.last()) };
     },
 
-    /** Opens "Go to date" at the month of `date`, and returns the locator of its day. */
-    async findDateInSheet(date) {
-      const { year, monthIndex, day } = splitDate(date);
-      const [shownMonth] = (await monthTitle.getAttribute('aria-label')).split(',');
-      const shownYear = Number(shownMonth.split(' ')[1]);
+    async goToDate(date) {
       await monthTitle.click();
-      const sheet = page.getByRole('dialog', { name: 'Go to date' });
-      await sheet.getByRole('button', { name: shownMonth, exact: true }).click();
-      const stepButton = sheet.getByRole('button', {
-        name: year > shownYear ? 'Next year' : 'Previous year',
-      });
-      for (let stepCount = 0; stepCount < Math.abs(year - shownYear); stepCount += 1) {
-        await stepButton.click();
-      }
-      await sheet.getByRole('button', { name: `${MONTH_NAMES[monthIndex]} ${year}` }).click();
-      return sheet.getByRole('button', { name: `, ${day} ${MONTH_NAMES[monthIndex]}` });
+      await pressCalendarDate(page.getByRole('dialog', { name: 'Go to date' }), date);
     },
   };
 }

@@ -33,7 +33,7 @@ test('sample guesthouse', async ({ openApp, owner }) => {
   await captureScreen(page, 'timeline-go-to-date');
   await page.getByRole('button', { name: 'Close' }).click();
   const nextYear = new Date().getFullYear() + 1;
-  await (await timeline.findDateInSheet(`${nextYear}-01-01`)).click();
+  await timeline.goToDate(`${nextYear}-01-01`);
   await captureScreen(page, 'timeline-year-line');
   await page.getByRole('button', { name: 'Today', exact: true }).click();
 
@@ -79,7 +79,9 @@ test('gestures in progress', async ({ openApp }) => {
     { ...paolo, x: paolo.x + 110 },
   );
   await captureHoldAndDrag(
-    'timeline-swap', await getPoint('Garden Villa', 2), await getPoint('Room 1', 2),
+    'timeline-swap',
+    await getPoint('Garden Villa', 2),
+    await getPoint('Room 1', 2),
   );
   await captureHoldAndDrag(
     'timeline-reorder',

@@ -11,9 +11,6 @@ import {
   OVERSCAN,
 } from './windowing.js';
 
-/** A longer jump is instant, because an animation would pass over unmounted dates. */
-const MAX_ANIMATED_DISTANCE = 2 * OVERSCAN.x;
-
 /**
  * Tracks the grid's two scroll views outside React. It keeps `range`, `focusDate`, `isJumping`,
  * `isAtTop`, `firstCellX` (the cell edge nearest to the left edge of the viewport), `mountedRange`
@@ -48,14 +45,21 @@ export function createViewport(store, { periodRange: initialRange, date: initial
     store.setState(replaceEqualDeep(store.getState(), nextState), true);
   }
 
+  /** Animates only the last part of a long jump, where the dates are mounted. */
+  function scrollToJumpTarget() {
+    const animatedDistance = store.getState().isMotionEnabled ? OVERSCAN.x : 0;
+    const startX = clamp(offset.x, jumpX - animatedDistance, jumpX + animatedDistance);
+    scrollViews.x?.scrollTo({ x: startX, animated: false });
+    scrollViews.x?.scrollTo({ x: jumpX, animated: true });
+  }
+
   /** After a change of range, `restoreOffset` scrolls once the new content has rendered. */
   function jumpTo(x, range, focusDate) {
     const isSameRange = replaceEqualDeep(getRange(), range) === getRange();
     jumpX = clampX(x, range);
     publishState({ range, focusDate });
     if (isSameRange) {
-      const isNear = Math.abs(jumpX - offset.x) <= MAX_ANIMATED_DISTANCE;
-      scrollViews.x?.scrollTo({ x: jumpX, animated: isNear && store.getState().isMotionEnabled });
+      scrollToJumpTarget();
     }
   }
 
@@ -129,6 +133,10 @@ export function createViewport(store, { periodRange: initialRange, date: initial
 
     handleHorizontalScroll({ nativeEvent }) {
       const { x } = nativeEvent.contentOffset;
+      // Events of a fling can still arrive after the range has changed.
+      if (Math.abs(nativeEvent.contentSize.width - getRangeWidth(getRange())) > DAY_WIDTH / 2) {
+        return;
+      }
       // A jump only approaches its target, so any other movement comes from the owner.
       if (jumpX !== null && Math.abs(x - jumpX) > Math.max(1, Math.abs(offset.x - jumpX))) {
         jumpX = null;

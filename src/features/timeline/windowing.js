@@ -4,7 +4,7 @@ import { DAY_WIDTH, getDateAt, getRangeWidth, ROW_HEIGHT } from './geometry.js';
 /** Distance from the left edge of the viewport to the cell of the focus date. */
 export const FOCUS_X = 2 * DAY_WIDTH;
 /** How far beyond each edge of the viewport views stay mounted. */
-export const OVERSCAN = { x: 8 * DAY_WIDTH, y: 4 * ROW_HEIGHT };
+export const OVERSCAN = { x: 10 * DAY_WIDTH, y: 4 * ROW_HEIGHT };
 export const NO_OVERSCAN = { x: 0, y: 0 };
 
 /** Views mount a tile at a time; small tiles keep each of those renders short. */

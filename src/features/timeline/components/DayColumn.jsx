@@ -9,10 +9,10 @@ import { DAY_WIDTH, getDateX } from '../geometry.js';
 const WEEKEND_DAYS = [0, 6];
 
 /** The background of one date, with its weekend shading and boundary line. */
-function DayColumn({ date, range, top = 0, height, testID, children }) {
+function DayColumn({ date, range, height, testID, children }) {
   const styles = useStyles(createStyles);
   const isWeekend = WEEKEND_DAYS.includes(getWeekday(date));
-  const frame = { left: getDateX(date, range), top, height };
+  const frame = { left: getDateX(date, range), height };
   return (
     <View testID={testID} style={[styles.column, isWeekend && styles.weekend, frame]}>
       {children}
@@ -27,6 +27,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     column: {
       position: 'absolute',
+      top: 0,
       width: DAY_WIDTH,
       alignItems: 'center',
       justifyContent: 'center',

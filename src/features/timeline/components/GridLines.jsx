@@ -9,6 +9,12 @@ import { DAY_WIDTH, getDateX, listDates, ROW_HEIGHT } from '../geometry.js';
 
 const TODAY_LINE_WIDTH = 2;
 
+const DayColumns = memo(function DayColumns({ mountedRange, ...columnProps }) {
+  return listDates(mountedRange).map((date) => (
+    <DayColumn key={date} date={date} {...columnProps} />
+  ));
+});
+
 const RowLines = memo(function RowLines({ firstIndex, lastIndex }) {
   const styles = useStyles(createStyles);
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_value, index) => {
@@ -26,9 +32,9 @@ export default function GridLines({ range, mountedRange, mountedRows, unitCount 
   const height = (lastIndex + 1) * ROW_HEIGHT - top;
   return (
     <>
-      {listDates(mountedRange).map((date) => (
-        <DayColumn key={date} date={date} range={range} top={top} height={height} />
-      ))}
+      <View style={{ top }}>
+        <DayColumns range={range} mountedRange={mountedRange} height={height} />
+      </View>
       <RowLines firstIndex={firstIndex} lastIndex={Math.min(lastIndex, unitCount - 1)} />
       {isDateInRange(today, mountedRange) && (
         <View style={[styles.todayLine, { left: getDateX(today, range), top, height }]} />

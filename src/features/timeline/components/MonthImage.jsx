@@ -50,6 +50,7 @@ export default function MonthImage({ ref, onLayout, units, ...titleProps }) {
     <View aria-hidden style={styles.offScreen}>
       <View
         ref={ref}
+        testID="month-image"
         collapsable={false}
         onLayout={onLayout}
         style={[styles.image, { width: size.width * scale, height: size.height * scale }]}

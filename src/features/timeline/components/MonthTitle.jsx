@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import GridText from './GridText.jsx';
 import DateSheet from '../../../components/calendar/DateSheet.jsx';
@@ -13,8 +13,9 @@ import { sizes, spacing } from '../../../styles/theme.js';
 import { useFocusMonth } from '../hooks/useFocusMonth.js';
 import { useTimeline, useTimelineState } from '../TimelineContext.jsx';
 
-/** The narrowest screen on which "September 2031" fits beside the four toolbar buttons. */
-const MIN_FULL_TITLE_WIDTH = 375;
+/** The width of "September 2031" at the default text size, and of the rest of the toolbar. */
+const FULL_TITLE_WIDTH = 150;
+const CONTROLS_WIDTH = 216;
 
 function GoToDateSheet({ onClose }) {
   const { viewport } = useTimeline();
@@ -34,13 +35,14 @@ function GoToDateSheet({ onClose }) {
 export default function MonthTitle() {
   const month = useFocusMonth();
   const fullTitle = useFormatter().formatMonth(month);
-  const isNarrow = useLayout().safeWidth < MIN_FULL_TITLE_WIDTH;
+  const isNarrow =
+    useLayout().safeWidth < CONTROLS_WIDTH + FULL_TITLE_WIDTH * PixelRatio.getFontScale();
   const sheet = useDisclosure();
   const { year, monthIndex } = splitDate(getFirstDate(month));
   return (
     <>
       <Touchable aria-label={`${fullTitle}, Go to date`} onPress={sheet.open} style={styles.button}>
-        <GridText adjustsFontSizeToFit variant="title" color="onPrimary" style={styles.title}>
+        <GridText variant="title" color="onPrimary" style={styles.title}>
           {isNarrow ? `${SHORT_MONTH_NAMES[monthIndex]} ${year}` : fullTitle}
         </GridText>
         <Icon name="chevron-down" size={16} color="onPrimary" />

@@ -11,12 +11,15 @@ export default function RowSlot({ rowIndex, children }) {
   const isAnimated = useTimelineState((state) => state.isMotionEnabled && state.unitDrag !== null);
   const transition = { transitionProperty: 'top', transitionDuration: durations.short };
   return (
-    <Animated.View style={[styles.row, { top: rowIndex * ROW_HEIGHT }, isAnimated && transition]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.row, { top: rowIndex * ROW_HEIGHT }, isAnimated && transition]}
+    >
       {children}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, pointerEvents: 'box-none' },
+  row: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT },
 });

@@ -20,10 +20,10 @@ function SummaryItem({ value, label, color, ...touchableProps }) {
   return (
     <Touchable
       aria-label={`${value} ${label.toLowerCase()}`}
-      style={styles.item}
+      style={[styles.item, styles.countItem]}
       {...touchableProps}
     >
-      <GridText adjustsFontSizeToFit variant="amount" color={color} style={styles.value}>
+      <GridText variant="amount" color={color} style={styles.value}>
         {value}
       </GridText>
       <GridText variant="smallCaption" color="secondary" style={styles.label}>
@@ -34,6 +34,7 @@ function SummaryItem({ value, label, color, ...touchableProps }) {
 }
 
 function RevenueItem() {
+  const styles = useStyles(createStyles);
   const openScreen = useOpenScreen();
   const { formatRoundedMoney } = useFormatter();
   const month = useFocusMonth();
@@ -47,6 +48,7 @@ function RevenueItem() {
       value={amount}
       label={monthName}
       color="accent"
+      style={[styles.item, styles.revenueItem]}
       onPress={() => openScreen('Revenue', { month })}
     />
   );
@@ -93,7 +95,9 @@ const createStyles = ({ colors, fonts, spacing }) =>
       borderBottomColor: colors.border,
       backgroundColor: colors.surface,
     },
-    item: { flex: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: spacing.sm },
+    item: { alignItems: 'center', paddingVertical: spacing.sm },
+    countItem: { flex: 1 },
+    revenueItem: { minWidth: '25%', maxWidth: '40%', paddingHorizontal: spacing.sm },
     value: { fontFamily: fonts.bold, fontSize: 17 },
     label: { fontSize: 12, lineHeight: 16 },
     divider: { width: 1, marginVertical: spacing.sm + 2, backgroundColor: colors.border },

@@ -1,13 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import GridText from './GridText.jsx';
 import { spacing } from '../../../styles/theme.js';
 
+/** At the default text size. */
+const INDICATORS_PER_LINE = 2;
 const NO_BREAK_SPACE = '\u00a0';
 
-/** A unit's colour, name and `indicators`. Three indicators take the name's second line. */
+/** A unit's colour, name and `indicators`. Long indicators take the name's second line. */
 export default function UnitLabel({ unit, indicators }) {
-  const indicatorLineCount = indicators.length > 2 ? 2 : 1;
+  const indicatorLineCount =
+    indicators.length * PixelRatio.getFontScale() > INDICATORS_PER_LINE ? 2 : 1;
   return (
     <View style={styles.label}>
       <View style={[styles.chip, { backgroundColor: unit.color }]} />
@@ -16,7 +19,6 @@ export default function UnitLabel({ unit, indicators }) {
       </GridText>
       {indicators.length > 0 && (
         <GridText
-          adjustsFontSizeToFit
           variant="smallCaption"
           color="secondary"
           numberOfLines={indicatorLineCount}

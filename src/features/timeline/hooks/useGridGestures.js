@@ -85,13 +85,12 @@ export function useGridGestures(dropReservation) {
     }
 
     return Gesture.Tap()
-      .withTestId('grid-tap')
       .runOnJS(true)
       .maxDuration(HOLD_DURATION_MS)
       .maxDistance(MAX_TAP_DISTANCE)
       .onStart(({ x, y }) => handleTap({ x, y }));
   }, [store, readGrid, playHaptic, openReservation, finishPlan]);
 
-  const dragGesture = useHoldAndDrag(AUTO_SCROLL_AXES, beginDrag).withTestId('grid-drag');
+  const dragGesture = useHoldAndDrag(AUTO_SCROLL_AXES, beginDrag);
   return { dragGesture, tapGesture, openReservation };
 }

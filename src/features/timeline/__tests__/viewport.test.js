@@ -1,0 +1,128 @@
+import { createStore } from 'zustand';
+
+import { createViewport } from '../viewport.js';
+
+/** 10 June is the 93rd date of the range, so the initial offset is 90 days of 40 points. */
+function setUpViewport({ isMotionEnabled = true } = {}) {
+  const store = createStore(() => ({ isMotionEnabled }));
+  const size = { width: 280, height: 480 };
+  const periodRange = { start: '2031-03-10', end: '2031-09-10' };
+  const viewport = createViewport(store, { periodRange, date: '2031-06-10', size });
+  const scrollTo = jest.fn();
+  viewport.attachHorizontalScrollView({ scrollTo });
+  const emitScroll = (x) =>
+    viewport.handleHorizontalScroll({
+      nativeEvent: { contentOffset: { x }, contentSize: { width: 7400 } },
+    });
+  return { getState: store.getState, viewport, size, scrollTo, emitScroll };
+}
+
+test('today starts in the third column', () => {
+  expect(setUpViewport().viewport.getVisibleRange()).toEqual({
+    start: '2031-06-08',
+    end: '2031-06-14',
+  });
+});
+
+test('the first layout mounts dates beyond both edges', () => {
+  const { getState, viewport, size } = setUpViewport();
+
+  viewport.setSize(size);
+
+  expect(getState().mountedRange).toEqual({ start: '2031-05-29', end: '2031-06-27' });
+});
+
+test('a date ten years away mounts as many dates as today does', () => {
+  const { getState, viewport, size } = setUpViewport();
+  viewport.setSize(size);
+
+  viewport.showDate('2041-06-11');
+
+  expect(getState().mountedRange).toEqual({ start: '2041-05-30', end: '2041-06-28' });
+});
+
+test('only rows near the viewport are mounted', () => {
+  const { getState, viewport, size } = setUpViewport();
+  viewport.setSize(size);
+
+  viewport.handleVerticalScroll({ nativeEvent: { contentOffset: { y: 1200 } } });
+
+  expect(getState().mountedRows).toEqual({ firstIndex: 16, lastIndex: 32 });
+});
+
+test('a scroll within a cell leaves the state identical', () => {
+  const { getState, emitScroll } = setUpViewport();
+  emitScroll(3605);
+  const state = getState();
+
+  emitScroll(3610);
+
+  expect(getState()).toBe(state);
+});
+
+test.each([
+  [0, '2031-03-10'],
+  [-60, '2031-03-10'],
+  [4440, '2031-07-01'],
+  [7120, '2031-09-10'],
+])('at offset %d the focus date is %s', (x, expectedDate) => {
+  const { getState, emitScroll } = setUpViewport();
+
+  emitScroll(x);
+
+  expect(getState()).toMatchObject({ focusDate: expectedDate, isJumping: false });
+});
+
+test('the scroll events of a jump keep its focus date', () => {
+  const { getState, viewport, emitScroll } = setUpViewport();
+
+  viewport.showDate('2031-06-20');
+  emitScroll(3800);
+
+  expect(getState()).toMatchObject({ focusDate: '2031-06-20', isJumping: true });
+});
+
+test.each([
+  ['2031-06-15', true, 3600, 3800],
+  ['2031-08-20', true, 6040, 6440],
+  ['2031-08-20', false, 6440, 6440],
+])(
+  'a jump to %s with isMotionEnabled=%s animates from %d to %d',
+  (date, isMotionEnabled, startX, endX) => {
+    const { viewport, scrollTo } = setUpViewport({ isMotionEnabled });
+
+    viewport.showDate(date);
+
+    expect(scrollTo.mock.calls.flat()).toEqual([
+      { x: startX, animated: false },
+      { x: endX, animated: true },
+    ]);
+  },
+);
+
+test('a late scroll event from the previous range does not end a jump', () => {
+  const { getState, viewport, emitScroll } = setUpViewport();
+
+  viewport.showDate('2041-06-10');
+  emitScroll(3500);
+
+  expect(getState().focusDate).toBe('2041-06-10');
+});
+
+test('showToday ends a widened range', () => {
+  const { getState, viewport } = setUpViewport();
+  viewport.showDate('2041-06-10');
+
+  viewport.showToday('2031-06-10');
+
+  expect(getState().range).toEqual({ start: '2031-03-10', end: '2031-09-10' });
+});
+
+test('a period that advances at midnight keeps the visible dates', () => {
+  const { viewport, emitScroll } = setUpViewport();
+  emitScroll(4000);
+
+  viewport.setPeriodRange({ start: '2031-03-11', end: '2031-09-11' });
+
+  expect(viewport.getVisibleRange()).toEqual({ start: '2031-06-18', end: '2031-06-24' });
+});
