@@ -26,7 +26,8 @@ export function buildCalendar(events, productId = PRODUCT_IDS.airbnb) {
   return `${lines.join('\r\n')}\r\nEND:VCALENDAR\r\n`;
 }
 
-/** Playwright fixture: a loopback server that plays the platforms. */
+/** Playwright fixture: a fake of the platforms' feed servers, on loopback. */
+// eslint-disable-next-line no-empty-pattern
 export async function provideFeedServer({}, provide) {
   const feedsByPath = new Map();
   const server = createServer((request, response) => {

@@ -19,12 +19,13 @@ def get_dates(reservation: Reservation) -> DateRange:
 
 def flag_conflicts(reservations: Sequence[Reservation]) -> list[Reservation]:
     """Set `has_conflict` on unsaved `reservations`, and return those that did not have it."""
-    other_reservations = Reservation.objects.filter(
+    stored_reservations = Reservation.objects.filter(
         HOLDS_NIGHTS,
         unit_id__in={reservation.unit_id for reservation in reservations},
         check_out__gt=min(reservation.check_in for reservation in reservations),
         check_in__lt=max(reservation.check_out for reservation in reservations),
-    ).exclude(id__in=[reservation.id for reservation in reservations])
+    )
+    other_reservations = set(stored_reservations).difference(reservations)
     held_nights = {night for other in other_reservations for night in _list_held_nights(other)}
 
     newly_flagged = []

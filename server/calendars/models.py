@@ -32,6 +32,7 @@ class CalendarFeed(SyncedRecord):
     last_success_at = models.DateTimeField(null=True, editable=False)
     failure_count = models.PositiveIntegerField(default=0)
     conditional_headers = models.JSONField(default=dict)
+    body_digest = models.CharField(max_length=64, blank=True, default="")
     is_refreshing = models.BooleanField(default=False, editable=False)
 
     class Meta(SyncedRecord.Meta):
@@ -43,6 +44,11 @@ class CalendarFeed(SyncedRecord):
                 name="calendarfeed_due_idx",
             ),
         ]
+
+    def clear_validators(self) -> None:
+        """Make a poll of this instance reconcile the feed even if it is unchanged."""
+        self.conditional_headers = {}
+        self.body_digest = ""
 
 
 class FeedLink(models.Model):

@@ -1,7 +1,9 @@
 """Stores the outcome of one poll."""
 
+import re
 from dataclasses import dataclass
 from datetime import datetime
+from hashlib import sha256
 
 from django.utils import timezone
 
@@ -14,6 +16,9 @@ from calendars.scheduling import calculate_next_poll_time
 from reservations.models import Reservation
 from sync.writer import RecordWriter, open_writer
 
+# Platforms set DTSTAMP to the time of the request, so it differs in an unchanged feed.
+TIMESTAMP_LINE = re.compile(rb"^DTSTAMP:\w+\r?\n", re.MULTILINE)
+
 
 @dataclass(frozen=True)
 class Poll:
@@ -23,20 +28,24 @@ class Poll:
 
 def record_success(poll: Poll, response: FeedResponse | None) -> list[Reservation]:
     """Apply `response`, None for an unmodified feed. Return reservations with a new conflict."""
-    parsed_feed = parse_feed(response.body) if response else None
+    body = TIMESTAMP_LINE.sub(b"", response.body) if response else b""
+    body_digest = sha256(body).hexdigest()
+    parsed_feed = parse_feed(body) if response and body_digest != poll.feed.body_digest else None
     conflicting_reservations = []
     with open_writer(poll.feed.owner_id) as writer:
         feed = _reload_feed(poll)
         if feed is None:
             return []
         is_status_changed = feed.failing_since is not None or feed.last_success_at is None
-        if response and parsed_feed:
+        if parsed_feed:
             if parsed_feed.booking_source != feed.booking_source:
                 # Another platform's calendar must not cancel the reservations of the first.
                 release_reservations(writer, feed)
                 feed.booking_source = parsed_feed.booking_source
                 is_status_changed = True
             conflicting_reservations = apply_feed(writer, feed, parsed_feed)
+            feed.body_digest = body_digest
+        if response and body_digest == feed.body_digest:
             feed.conditional_headers = response.conditional_headers
         feed.last_success_at = timezone.now()
         feed.failing_since = None

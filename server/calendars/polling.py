@@ -69,7 +69,7 @@ def _claim_due_feeds(limit: int) -> list[CalendarFeed]:
     CalendarFeed.objects.filter(id__in=[feed.id for feed in feeds]).update(
         next_poll_at=timezone.now() + LEASE_DURATION
     )
-    # These links can change while the feed does not, so they need the body instead of a 304.
+    # These links can change while the feed does not.
     undecided_links = FeedLink.objects.filter(
         Q(is_missing=True) | Q(original__isnull=False),
         feed__in=feeds,
@@ -78,7 +78,7 @@ def _claim_due_feeds(limit: int) -> list[CalendarFeed]:
     undecided_feed_ids = set(undecided_links.values_list("feed_id", flat=True))
     for feed in feeds:
         if feed.id in undecided_feed_ids:
-            feed.conditional_headers = {}
+            feed.clear_validators()
     return feeds
 
 

@@ -37,7 +37,7 @@ def save_feed(writer: RecordWriter, feed: CalendarFeed, stored: CalendarFeed | N
     _check_other_feeds(feed)
     if feed.last_success_at is None:
         feed.booking_source = detect_booking_source(feed.host)
-    feed.conditional_headers = {}
+    feed.clear_validators()
     _schedule_immediate_poll(feed)
     writer.save_record(feed)
 

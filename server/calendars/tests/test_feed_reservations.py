@@ -65,11 +65,16 @@ def test_pull_lists_the_reservation_without_a_price(api_client, feed, poll_event
     assert reservation.items() >= {**expected_fields, "calendarFeedId": str(feed.id)}.items()
 
 
-def test_unchanged_feed_does_not_advance_the_cursor(api_client, poll_body):
+@pytest.mark.parametrize(
+    "replacement",
+    [(b"T160000Z", b"T160500Z"), (b"20311205", b"20311206")],
+    ids=["timestamp", "block"],
+)
+def test_unchanged_reservations_do_not_advance_the_cursor(api_client, poll_body, replacement):
     poll_body(read_sample("airbnb-poll-1-baseline"))
     cursor = api_client.get("/sync").json()["cursor"]
 
-    poll_body(read_sample("airbnb-poll-1-baseline").replace(b"T160000Z", b"T160500Z"))
+    poll_body(read_sample("airbnb-poll-1-baseline").replace(*replacement))
 
     assert api_client.get("/sync").json()["cursor"] == cursor
 
