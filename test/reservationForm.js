@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildReservation, buildUnit } from './builders.js';
 import { pressControl, renderApp } from './renderApp.jsx';
+import { getReservationTitle } from '../src/domain/reservations.js';
 
 export const GARDEN_VILLA = buildUnit({ name: 'Garden Villa', sortOrder: 0 });
 export const LOFT = buildUnit({ name: 'Loft', sortOrder: 1 });
@@ -28,7 +29,8 @@ export async function renderEditForm(
     payments: payments.map((payment) => ({ ...payment, reservationId: reservation.id })),
     ...options,
   });
-  await act(async () => app.services.scheduler.emitTap(reservation.id));
+  await pressControl('Reservations', 'tab');
+  await pressControl(new RegExp(`^${getReservationTitle(reservation)}, `));
   await screen.findByRole('button', { name: 'Save' });
   return { ...app, reservation };
 }

@@ -1,10 +1,14 @@
 /** The lines of a reservation's account, which the form and the confirmation both show. */
 import { calculateBalanceCents, PAYMENT_METHOD_LABELS, sumPayments } from './payments.js';
 
-/** Returns `{ label, amountCents }` for the nights, and for the price adjustment unless it is 0. */
+/** Returns `{ label, amountCents }` for the nights, and for an adjustment of their price. */
 export function listPriceLines({ nights, nightlyFeeCents, priceAdjustmentCents }, formatter) {
+  const nightsText = formatter.formatCount(nights, 'night');
+  if (nightlyFeeCents === 0 && priceAdjustmentCents > 0) {
+    return [{ label: `${nightsText}, agreed price`, amountCents: priceAdjustmentCents }];
+  }
   const nightsLine = {
-    label: `${formatter.formatCount(nights, 'night')} × ${formatter.formatMoney(nightlyFeeCents)}`,
+    label: `${nightsText} × ${formatter.formatMoney(nightlyFeeCents)}`,
     amountCents: nights * nightlyFeeCents,
   };
   const adjustmentLine = {

@@ -13,7 +13,7 @@ import {
 } from '../../../../test/reservationForm.js';
 import { setSystemTime } from '../../../../test/setSystemTime.js';
 
-beforeEach(() => setSystemTime('2031-06-01T09:00:00'));
+beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 function writeOnServer(server, entity, fields) {
   return act(async () => server.writeRecords(entity, [fields]));

@@ -25,7 +25,7 @@ const PRICED_UNITS = [
   { ...LOFT, defaultNightlyFeeCents: 11000 },
 ];
 
-beforeEach(() => setSystemTime('2031-06-01T09:00:00'));
+beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 describe('a new reservation', () => {
   test('shows the nights and the total before it is saved', async () => {

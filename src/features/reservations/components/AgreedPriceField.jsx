@@ -13,7 +13,7 @@ export default function AgreedPriceField() {
     <AmountField
       name="agreedPrice"
       label="Agreed price"
-      hint="For the whole stay, if it differs from the nightly fee."
+      hint="The total for the stay, with any discount or extras."
       placeholder="Optional"
       value={editedText ?? (priceAdjustmentCents === 0 ? '' : formatAmountInput(totalCents))}
     />

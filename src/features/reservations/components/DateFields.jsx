@@ -5,9 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import OverlapNotice from './OverlapNotice.jsx';
 import AppText from '../../../components/AppText.jsx';
 import DateRangeSheet from '../../../components/calendar/DateRangeSheet.jsx';
+import Field from '../../../components/Field.jsx';
 import FieldRow from '../../../components/FieldRow.jsx';
+import { createFieldStyles } from '../../../components/fieldStyles.js';
+import Icon from '../../../components/Icon.jsx';
 import PickerField from '../../../components/PickerField.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
+import { useStyles, useTheme } from '../../../contexts/ThemeContext.jsx';
 import { addDays } from '../../../domain/dates.js';
 import { spacing } from '../../../styles/theme.js';
 import { useFindOverlap } from '../hooks/useFindOverlap.js';
@@ -21,6 +25,20 @@ function listOverlappingEndpoints({ checkIn, checkOut }, other) {
     return ['start', 'end'];
   }
   return [isFirstNightTaken ? 'start' : 'end'];
+}
+
+/** Read-only text at full contrast, which a disabled `PickerField` does not have. */
+function LockedField({ label, valueText }) {
+  const { colors } = useTheme();
+  const fieldStyles = useStyles(createFieldStyles);
+  return (
+    <Field label={label}>
+      <View style={[fieldStyles.box, { backgroundColor: colors.subtle }]}>
+        <AppText style={styles.lockedValue}>{valueText}</AppText>
+        <Icon name="lock-closed-outline" size={16} color="secondary" />
+      </View>
+    </Field>
+  );
 }
 
 export default function DateFields({ target }) {
@@ -51,13 +69,15 @@ export default function DateFields({ target }) {
   }
 
   function renderDateField(endpoint, label, date) {
+    const valueText = date && formatDateWithWeekday(date);
+    if (isLocked) {
+      return <LockedField label={label} valueText={valueText} />;
+    }
     return (
       <PickerField
         label={label}
-        valueText={date && formatDateWithWeekday(date)}
+        valueText={valueText}
         isInvalid={Boolean(error) || invalidEndpoints.includes(endpoint)}
-        disabled={isLocked}
-        trailingIcon={isLocked ? 'lock-closed-outline' : undefined}
         onPress={() => setEditedEndpoint(endpoint)}
       />
     );
@@ -95,4 +115,5 @@ export default function DateFields({ target }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  lockedValue: { flex: 1 },
 });

@@ -30,12 +30,16 @@ function ConflictNotice({ target }) {
 }
 
 function CancellationNotice({ reservation, onReinstate }) {
+  const isReinstating = useWatch({ name: 'status' }) !== 'cancelled';
   if (reservation.calendarFeedId) {
     const message = `Cancelled on ${getPlatformName(reservation)}. Its nights are free.`;
     return <Notice tone="info" message={message} />;
   }
+  if (isReinstating) {
+    return <Notice tone="warning" message="Not reinstated yet. Correct it below, then save." />;
+  }
   return (
-    <Notice tone="info" message="This reservation is cancelled and doesn’t hold its nights.">
+    <Notice tone="info" message="Cancelled. It no longer holds its nights.">
       <NoticeButton label="Reinstate" onPress={onReinstate} />
     </Notice>
   );
@@ -44,8 +48,6 @@ function CancellationNotice({ reservation, onReinstate }) {
 /** The messages above the form of an existing reservation. */
 export default function FormNotices({ target, actions }) {
   const { storedReservation, rejection, isDeleted } = target;
-  const status = useWatch({ name: 'status' });
-  const isCancelled = status === 'cancelled' && storedReservation?.status === 'cancelled';
   return (
     <>
       {rejection && <RejectionNotice rejection={rejection} onDiscard={actions.discardRejection} />}
@@ -53,7 +55,7 @@ export default function FormNotices({ target, actions }) {
         <Notice tone="warning" message="This reservation has been deleted. Saving restores it." />
       )}
       {storedReservation && <ConflictNotice target={target} />}
-      {isCancelled && (
+      {storedReservation?.status === 'cancelled' && (
         <CancellationNotice
           reservation={storedReservation}
           onReinstate={actions.reinstateReservation}

@@ -45,17 +45,18 @@ function GuestSuggestions({ query, reservationId, onSelect }) {
 
 /** The name field. Selecting an earlier guest also fills in their phone and email. */
 export default function GuestNameField({ target: { reservation } }) {
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const guestName = useWatch({ name: 'guestName' });
-  const [selectedName, setSelectedName] = useState(null);
+  const [selectedGuest, setSelectedGuest] = useState(null);
   const isSearching =
     guestName.trim().length >= MIN_QUERY_LENGTH &&
-    ![reservation.guestName, selectedName].includes(guestName);
+    ![reservation.guestName, selectedGuest?.guestName].includes(guestName);
 
   function selectGuest(guest) {
-    setSelectedName(guest.guestName);
+    setSelectedGuest(guest);
     for (const name of ['guestName', 'guestPhone', 'guestEmail']) {
-      if (guest[name]) {
+      const isFromPreviousGuest = getValues(name) === selectedGuest?.[name];
+      if (guest[name] || isFromPreviousGuest) {
         setValue(name, guest[name], { shouldDirty: true, shouldValidate: true });
       }
     }

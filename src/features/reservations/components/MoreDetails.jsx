@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import AgreedPriceField from './AgreedPriceField.jsx';
 import ChipField from './ChipField.jsx';
@@ -9,12 +10,10 @@ import Icon from '../../../components/Icon.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import { BOOKING_SOURCE_LABELS } from '../../../domain/reservations.js';
-
-/** The fields in this section that can be invalid. */
-export const DETAIL_FIELD_NAMES = ['guestPhone', 'guestEmail', 'agreedPrice'];
+import { spacing } from '../../../styles/theme.js';
 
 /** The collapsible section with the optional fields. A feed owns its status and source. */
-export default function MoreDetails({ target, paymentEditor, isExpanded, onExpandedChange }) {
+export default function MoreDetails({ target, paymentEditor, isExpanded, onToggle, onLayout }) {
   const status = useWatch({ name: 'status' });
   const isFromFeed = Boolean(target.reservation.calendarFeedId);
   const hasStatusField = !isFromFeed && status !== 'cancelled';
@@ -24,7 +23,7 @@ export default function MoreDetails({ target, paymentEditor, isExpanded, onExpan
   }
   const topics = [hasStatusField && 'Status', hasGuestFields && 'Contact · Price · Payments'];
   return (
-    <>
+    <View style={styles.section} onLayout={onLayout}>
       <RowGroup>
         <Row
           title="More details"
@@ -34,7 +33,7 @@ export default function MoreDetails({ target, paymentEditor, isExpanded, onExpan
           trailing={
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
           }
-          onPress={() => onExpandedChange(!isExpanded)}
+          onPress={onToggle}
         />
       </RowGroup>
       {isExpanded && hasStatusField && (
@@ -53,6 +52,10 @@ export default function MoreDetails({ target, paymentEditor, isExpanded, onExpan
           <StatementCard paymentEditor={paymentEditor} />
         </>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.lg },
+});

@@ -53,6 +53,7 @@ export default function PaymentSheet({ paymentEditor }) {
   const { field: refundField } = useController({ control, name: 'isRefund' });
   const commit = useMutation({
     mutationFn: (writePayment) => writePayment(),
+    gcTime: 0,
     onSuccess: closePayment,
     onError: (error) => crashReporter.captureError(error),
   });

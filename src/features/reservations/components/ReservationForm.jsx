@@ -1,6 +1,5 @@
-import { useRef, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import DateFields from './DateFields.jsx';
 import DeleteButton from './DeleteButton.jsx';
@@ -8,7 +7,7 @@ import FormFooter from './FormFooter.jsx';
 import FormNotices from './FormNotices.jsx';
 import GuestCountFields from './GuestCountFields.jsx';
 import GuestNameField from './GuestNameField.jsx';
-import MoreDetails, { DETAIL_FIELD_NAMES } from './MoreDetails.jsx';
+import MoreDetails from './MoreDetails.jsx';
 import PaymentSheet from './PaymentSheet.jsx';
 import ReminderFields from './ReminderFields.jsx';
 import StatusAction from './StatusAction.jsx';
@@ -21,36 +20,22 @@ import ScrollContent from '../../../components/ScrollContent.jsx';
 import TextField from '../../../components/TextField.jsx';
 import { expectsGuest } from '../../../domain/reservations.js';
 import { spacing } from '../../../styles/theme.js';
-import { toFormErrors } from '../formValues.js';
+import { useFormScroll } from '../hooks/useFormScroll.js';
 import { usePaymentEditor } from '../hooks/usePaymentEditor.js';
 import { useReservationActions } from '../hooks/useReservationActions.js';
 import { useReservationForm } from '../hooks/useReservationForm.js';
 
-/** react-hook-form scrolls to an invalid text field by focusing it, which a picker cannot be. */
-const PICKER_FIELD_NAMES = ['unitId', 'checkOut'];
-
-function includesDetailField(fieldNames) {
-  return fieldNames.some((name) => DETAIL_FIELD_NAMES.includes(name));
-}
-
 /** `target` is the result of `useEditTarget`. */
 export default function ReservationForm({ target }) {
-  const { storedReservation, rejection, isNew } = target;
-  const scrollViewRef = useRef(null);
-  const pickerOffsetRef = useRef(0);
-  const [areDetailsExpanded, setAreDetailsExpanded] = useState(() =>
-    includesDetailField(Object.keys(toFormErrors(rejection?.error.fields))),
-  );
-
-  function revealFields(fieldNames) {
-    if (includesDetailField(fieldNames)) {
-      setAreDetailsExpanded(true);
-    } else if (fieldNames.every((name) => PICKER_FIELD_NAMES.includes(name))) {
-      Keyboard.dismiss();
-      scrollViewRef.current.scrollTo({ y: pickerOffsetRef.current });
-    }
-  }
-
+  const { storedReservation, isNew } = target;
+  const {
+    scrollViewRef,
+    areDetailsExpanded,
+    toggleDetails,
+    revealFields,
+    handlePickersLayout,
+    handleDetailsLayout,
+  } = useFormScroll(target);
   const form = useReservationForm(target);
   const paymentEditor = usePaymentEditor(target, form);
   const { payments, unsavedPayments } = paymentEditor;
@@ -84,12 +69,7 @@ export default function ReservationForm({ target }) {
             <SummaryCard paymentEditor={paymentEditor} actions={actions} />
           )}
           {!isBlock && <GuestNameField target={target} />}
-          <View
-            style={styles.pickers}
-            onLayout={(event) => {
-              pickerOffsetRef.current = event.nativeEvent.layout.y;
-            }}
-          >
+          <View style={styles.pickers} onLayout={handlePickersLayout}>
             <UnitField target={target} />
             <DateFields target={target} />
           </View>
@@ -107,7 +87,8 @@ export default function ReservationForm({ target }) {
             target={target}
             paymentEditor={paymentEditor}
             isExpanded={areDetailsExpanded}
-            onExpandedChange={setAreDetailsExpanded}
+            onToggle={toggleDetails}
+            onLayout={handleDetailsLayout}
           />
           {storedReservation && expectsGuest(storedReservation) && expectsGuest({ status }) && (
             <StatusAction reservation={storedReservation} payments={payments} actions={actions} />

@@ -26,6 +26,7 @@ export function useEditTarget({ reservationId, ...draftParams } = {}) {
   const units = useUnits();
   const storedReservation = useReservation(reservationId);
   const rejection = useRejectedEdit(reservationId);
+  const [frozenTarget, setFrozenTarget] = useState(null);
   const isNew = !reservationId;
 
   const currentReservation = rejection?.record ?? storedReservation;
@@ -36,11 +37,25 @@ export function useEditTarget({ reservationId, ...draftParams } = {}) {
     setLatestReservation(currentReservation);
   }
 
-  return {
+  const target = {
     reservation: applyFeedDates(latestReservation, storedReservation),
     storedReservation,
     rejection,
     isNew,
     isDeleted: !isNew && !currentReservation,
+    freezeTargetDuring,
   };
+
+  /** Keeps the closing form from reporting its own `removeRecord` as a deletion made elsewhere. */
+  async function freezeTargetDuring(removeRecord) {
+    setFrozenTarget(target);
+    try {
+      await removeRecord();
+    } catch (error) {
+      setFrozenTarget(null);
+      throw error;
+    }
+  }
+
+  return frozenTarget ?? target;
 }

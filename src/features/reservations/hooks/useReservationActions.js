@@ -34,11 +34,15 @@ export function useReservationActions({ target, form, unsavedPayments, onInvalid
     onInvalid(fieldNames);
   }
 
-  function submitForm(onValid) {
-    return form.handleSubmit(
-      (fields) =>
-        findOverlap(fields)?.preventsSave ? reportInvalidFields(['checkOut']) : onValid(fields),
-      (errors) => reportInvalidFields(Object.keys(errors)),
+  function submitForm(onValid, overrides) {
+    function handleValidValues(values) {
+      const fields = { ...values, ...overrides };
+      return findOverlap(fields)?.preventsSave
+        ? reportInvalidFields(['checkOut'])
+        : onValid(fields);
+    }
+    return form.handleSubmit(handleValidValues, (errors) =>
+      reportInvalidFields(Object.keys(errors)),
     )();
   }
 
@@ -46,22 +50,26 @@ export function useReservationActions({ target, form, unsavedPayments, onInvalid
     return recordActions.saveReservation({ ...fields, id: reservation.id });
   }
 
-  function saveAndClose(outcome = 'saved') {
-    return submitForm((fields) =>
-      commitAndClose(async () => {
-        await writeReservation(fields);
-        for (const payment of unsavedPayments) {
-          await recordActions.savePayment(payment);
-        }
-        playHaptic('success');
-        showToast({ type: 'success', message: `${getRecordNoun(fields)} ${outcome}` });
-      }),
-    );
+  function saveAndClose(outcome, overrides) {
+    async function writeRecords(fields) {
+      await writeReservation(fields);
+      for (const payment of unsavedPayments) {
+        await recordActions.savePayment(payment);
+      }
+      playHaptic('success');
+      showToast({ type: 'success', message: `${getRecordNoun(fields)} ${outcome}` });
+    }
+    return submitForm((fields) => commitAndClose(() => writeRecords(fields)), overrides);
   }
 
-  function saveWithStatus(status, outcome) {
-    form.setValue('status', status, { shouldDirty: true });
-    return saveAndClose(outcome);
+  /** Sets the status in the form, so that an overlap shows there and offers the free units. */
+  function reinstateReservation() {
+    form.setValue('status', 'confirmed', { shouldDirty: true });
+    return saveAndClose('reinstated');
+  }
+
+  function removeAndClose(removeRecord) {
+    return commitAndClose(() => target.freezeTargetDuring(removeRecord));
   }
 
   function openConfirmation() {
@@ -77,8 +85,8 @@ export function useReservationActions({ target, form, unsavedPayments, onInvalid
     );
   }
 
-  function deleteAndClose() {
-    return commitAndClose(async () => {
+  function deleteReservation() {
+    return removeAndClose(async () => {
       await recordActions.deleteReservation(reservation.id);
       showToast({
         message: `${getRecordNoun(storedReservation)} deleted`,
@@ -88,12 +96,12 @@ export function useReservationActions({ target, form, unsavedPayments, onInvalid
   }
 
   return {
-    saveReservation: () => saveAndClose(),
-    cancelReservation: () => saveWithStatus('cancelled', 'cancelled'),
-    reinstateReservation: () => saveWithStatus('confirmed', 'reinstated'),
-    convertToBlock: () => saveWithStatus('blocked'),
-    deleteReservation: deleteAndClose,
-    discardRejection: () => commitAndClose(() => recordActions.discardRejection(rejection.id)),
+    saveReservation: () => saveAndClose('saved'),
+    cancelReservation: () => saveAndClose('cancelled', { status: 'cancelled' }),
+    reinstateReservation,
+    convertToBlock: () => saveAndClose('saved', { status: 'blocked' }),
+    deleteReservation,
+    discardRejection: () => removeAndClose(() => recordActions.discardRejection(rejection.id)),
     openConfirmation,
     saveAndOpenConfirmation,
     commitErrorMessage,
