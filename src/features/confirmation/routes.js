@@ -1,1 +1,3 @@
-export const confirmationRoutes = [];
+import ConfirmationScreen from './screens/ConfirmationScreen.jsx';
+
+export const confirmationRoutes = [{ name: 'Confirmation', component: ConfirmationScreen }];

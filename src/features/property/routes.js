@@ -1,1 +1,3 @@
-export const propertyRoutes = [];
+import PropertyScreen from './screens/PropertyScreen.jsx';
+
+export const propertyRoutes = [{ name: 'Property', component: PropertyScreen }];
