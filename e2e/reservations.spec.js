@@ -1,13 +1,6 @@
 import { createReservationFormPage } from './pages/reservationFormPage.js';
 import { expect, getDateFromToday, test } from './support/fixtures.js';
-
-const DATES = { checkIn: getDateFromToday(1), checkOut: getDateFromToday(4) };
-
-/** Stores Marta Silva's 3 nights at 80.00 in the owner's only unit. */
-async function seedReservation(owner, fields) {
-  const unit = await owner.saveUnit();
-  return owner.saveReservation({ unitId: unit.id, ...DATES, ...fields });
-}
+import { SEEDED_DATES, seedReservation } from './support/seedReservation.js';
 
 async function openDeviceWithForm(openApp) {
   const device = await openApp();
@@ -19,14 +12,14 @@ test('a repair closes its nights without a guest or a fee', async ({ openApp, ow
   const { page, form } = await openDeviceWithForm(openApp);
 
   await form.openNew();
-  await form.fillFields({ status: 'Blocked', reason: 'Roof repair', ...DATES });
+  await form.fillFields({ status: 'Blocked', reason: 'Roof repair', ...SEEDED_DATES });
   await form.saveReservation();
 
   await expect
     .poll(() => owner.listRecords('reservations'))
     .toMatchObject([{ status: 'blocked', guestName: '', total: '0.00' }]);
   await form.openNew();
-  await form.fillFields(DATES);
+  await form.fillFields(SEEDED_DATES);
   await expect(page.getByRole('alert')).toContainText('Overlaps with Roof repair');
 });
 
@@ -37,7 +30,7 @@ test('a cancellation frees its nights for another guest', async ({ openApp, owne
   await form.openById(id);
   await form.cancelReservation();
   await form.openNew();
-  await form.fillFields({ guestName: 'Ken Ito', ...DATES });
+  await form.fillFields({ guestName: 'Ken Ito', ...SEEDED_DATES });
   await form.saveReservation();
 
   await expect
@@ -114,4 +107,22 @@ test('two offline phones each record a payment, and both count', async ({ openAp
   for (const { form } of devices) {
     await expect(form.summary).toContainText('Balance due €120.00');
   }
+});
+
+test('a deposit kept after a cancellation has its own line in Revenue', async ({
+  openApp,
+  owner,
+}) => {
+  const { id } = await seedReservation(owner, { checkIn: getDateFromToday(0) });
+  const { page, form, openMenuEntry } = await openDeviceWithForm(openApp);
+  await form.openById(id);
+  await form.addPayment({ amount: '100' });
+  await form.cancelReservation();
+
+  await form.openById(id);
+  await form.addPayment({ kind: 'Refund', amount: '40' });
+  await form.closeForm();
+  await openMenuEntry('Revenue chart');
+
+  await expect(page.getByRole('group', { name: 'Kept from cancellations: €60.00' })).toBeVisible();
 });

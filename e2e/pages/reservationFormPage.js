@@ -89,10 +89,11 @@ export function createReservationFormPage(page) {
       }
     },
 
-    /** `amount` defaults to the suggested one; `method` is a label such as `Cash`. */
-    async addPayment({ amount, method } = {}) {
+    /** `amount` defaults to the suggested one; `kind` and `method` are labels in the sheet. */
+    async addPayment({ kind = 'Payment', amount, method }) {
       await form.expandDetails();
       await getButton(page, 'Add payment or refund').click();
+      await dialog.getByRole('radio', { name: kind, exact: true }).click();
       if (amount) await dialog.getByLabel('Amount').fill(amount);
       if (method) await dialog.getByRole('radio', { name: method }).click();
       await dialog.getByRole('button', { name: /^Save/ }).click();
