@@ -40,11 +40,14 @@ def create_record_view(
         def put(self, request: Request, id: str) -> Response:
             """Create, update or restore the record, unless the stored `updatedAt` is as late."""
             record_id = parse_record_id(id)
-            fields = validate_data(serializer_class, request.data)
+            # One instance serves the request and the response: building its fields is slow.
+            serializer = serializer_class(data=request.data)
+            serializer.is_valid(raise_exception=True)
+            fields = serializer.validated_data
             with open_writer(self.owner.id) as writer:
                 record, is_created = upsert_record(writer, model, record_id, fields, save_record)
             status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
-            return Response(serializer_class(record).data, status_code)
+            return Response(serializer.to_representation(record), status_code)
 
         @extend_schema(
             parameters=[ID_PARAMETER, DeletionQuerySerializer],

@@ -11,7 +11,6 @@ from sync.serializers import RecordSerializer
 LIST_SERIALIZERS: dict[str, type[RecordSerializer]] = {
     key: import_string(path) for key, path in settings.SYNC_LIST_SERIALIZERS.items()
 }
-ENTITY_SERIALIZERS = LIST_SERIALIZERS | {"settings": SettingsSerializer}
 
 
 class PullQuerySerializer(CamelCaseSerializer):

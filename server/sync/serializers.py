@@ -9,7 +9,7 @@ RECORD_FIELDS = ["id", "owner_id", "created_at", "updated_at", "deleted_at"]
 
 
 class RecordSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]):
-    # The pull reads columns without calling `to_representation` (see `sync.bulk_serialization`),
+    # The pull reads columns without calling `to_representation` (see `sync.pull_query`),
     # so every readable field of a subclass must have a column of the model as its source.
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,

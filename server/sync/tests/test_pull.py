@@ -107,6 +107,10 @@ def test_pull_is_compressed(api_client, unit):
     assert list_unit_names(json.loads(gzip.decompress(response.content))) == ["Garden Room"]
 
 
+def test_pull_is_not_cacheable(api_client):
+    assert api_client.get("/sync")["Cache-Control"] == "no-store"
+
+
 def test_pull_omits_the_records_of_another_owner(api_client, other_api_client, unit):
     put_payment(api_client, ReservationFactory(unit=unit).id)
 
