@@ -21,3 +21,15 @@ export const ENTITIES = Object.keys(DEFAULTS_BY_ENTITY);
 export function mapEntities(createValue) {
   return Object.fromEntries(ENTITIES.map((entity) => [entity, createValue(entity)]));
 }
+
+const OPTIONAL_FIELD_NAMES = mapEntities((entity) => Object.keys(DEFAULTS_BY_ENTITY[entity]));
+
+/** Returns `record` itself when it lacks no field: copying every record doubles the launch time. */
+export function addMissingDefaults(entity, record) {
+  for (const fieldName of OPTIONAL_FIELD_NAMES[entity]) {
+    if (record[fieldName] === undefined) {
+      return { ...DEFAULTS_BY_ENTITY[entity], ...record };
+    }
+  }
+  return record;
+}

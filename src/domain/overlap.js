@@ -1,20 +1,11 @@
+import { findLowerBound } from './binarySearch.js';
 import { addDays } from './dates.js';
 import { MAX_NIGHT_COUNT } from './limits.js';
 import { getReservationTitle, hasNightInRange, holdsNights } from './reservations.js';
 
 /** Returns the index of the first of `sortedReservations` whose `checkIn` is `date` or later. */
 export function findCheckInIndex(sortedReservations, date) {
-  let lowIndex = 0;
-  let highIndex = sortedReservations.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (sortedReservations[middleIndex].checkIn < date) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
+  return findLowerBound(sortedReservations, ({ checkIn }) => checkIn < date);
 }
 
 /** Returns those of `sortedReservations` (ascending `checkIn`) that check in inside `range`. */

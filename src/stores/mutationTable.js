@@ -1,6 +1,6 @@
 import { getOwnerStorageKey } from './storageKeys.js';
 import { readRows, removeRows, writeRows } from './storageRows.js';
-import { DEFAULTS_BY_ENTITY } from '../domain/entities.js';
+import { addMissingDefaults } from '../domain/entities.js';
 
 function isMutation(data) {
   return Number.isInteger(data.sequence) && Boolean(data.record?.id);
@@ -10,7 +10,7 @@ function addRecordDefaults(mutation) {
   const { entity, record } = mutation;
   return entity === 'settings'
     ? mutation
-    : { ...mutation, record: { ...DEFAULTS_BY_ENTITY[entity], ...record } };
+    : { ...mutation, record: addMissingDefaults(entity, record) };
 }
 
 /**

@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { getOwnerStorageKey } from './storageKeys.js';
 import { readRows, removeRows, writeRows } from './storageRows.js';
-import { DEFAULTS_BY_ENTITY } from '../domain/entities.js';
+import { addMissingDefaults } from '../domain/entities.js';
 
 /** 2 hex digits make 256 buckets: about 250 kB each at the limit of 100,000 reservations. */
 const ID_PREFIX_LENGTHS = { settings: 0, unit: 0, calendarFeed: 0, reservation: 2, payment: 2 };
@@ -45,8 +45,8 @@ export async function loadServerRecordTable({ storage, ownerId, onCorruptRows })
   const bucketsByName = new Map();
   for (const { key, data } of storedBuckets.rows) {
     const bucketName = key.slice(bucketKeyPrefix.length);
-    const defaults = DEFAULTS_BY_ENTITY[getBucketEntity(bucketName)];
-    const bucket = new Map(data.map((record) => [record.id, { ...defaults, ...record }]));
+    const entity = getBucketEntity(bucketName);
+    const bucket = new Map(data.map((record) => [record.id, addMissingDefaults(entity, record)]));
     bucketsByName.set(bucketName, bucket);
   }
 
@@ -66,14 +66,13 @@ export async function loadServerRecordTable({ storage, ownerId, onCorruptRows })
     const changedBuckets = new Map();
     for (const { entity, id, record } of changes) {
       const bucketName = getBucketName(entity, id);
-      const previousRecord = (changedBuckets.get(bucketName) ?? bucketsByName.get(bucketName))?.get(
-        id,
-      );
+      const bucket = changedBuckets.get(bucketName) ?? bucketsByName.get(bucketName);
+      const previousRecord = bucket?.get(id);
       if (previousRecord && replaceEqualDeep(previousRecord, record) === previousRecord) {
         continue;
       }
       if (!changedBuckets.has(bucketName)) {
-        changedBuckets.set(bucketName, new Map(bucketsByName.get(bucketName)));
+        changedBuckets.set(bucketName, new Map(bucket));
       }
       if (record) {
         changedBuckets.get(bucketName).set(id, record);

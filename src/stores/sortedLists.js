@@ -1,4 +1,5 @@
 /** Immutable updates of sorted arrays. A `diff` is `{ removed, added }`, both arrays of items. */
+import { findLowerBound } from '../domain/binarySearch.js';
 
 /** Above this number of changed items, one sort is cheaper than a splice for each. */
 const MAX_SPLICE_COUNT = 200;
@@ -6,25 +7,17 @@ const MAX_SPLICE_COUNT = 200;
 /** Returns a comparator that orders by `fieldName`, then by `id`. */
 export function createComparator(fieldName) {
   return (first, second) => {
-    if (first[fieldName] !== second[fieldName]) {
-      return first[fieldName] < second[fieldName] ? -1 : 1;
+    const firstValue = first[fieldName];
+    const secondValue = second[fieldName];
+    if (firstValue !== secondValue) {
+      return firstValue < secondValue ? -1 : 1;
     }
     return first.id < second.id ? -1 : Number(first.id > second.id);
   };
 }
 
 function findSortedIndex(list, item, compareItems) {
-  let lowIndex = 0;
-  let highIndex = list.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >>> 1;
-    if (compareItems(list[middleIndex], item) < 0) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
+  return findLowerBound(list, (other) => compareItems(other, item) < 0);
 }
 
 export function filterDiff({ removed, added }, isIncluded) {

@@ -14,12 +14,35 @@ const DECODERS = {
   }),
   /** @param {Schemas['CalendarFeed']} calendarFeed */
   calendarFeed: (calendarFeed) => calendarFeed,
-  /** @param {Schemas['Reservation']} reservation */
-  reservation: ({ nightlyFee, priceAdjustment, total, ...fields }) => ({
-    ...fields,
-    nightlyFeeCents: parseAmount(nightlyFee),
-    priceAdjustmentCents: parseAmount(priceAdjustment),
-    totalCents: parseAmount(total),
+  /**
+   * Lists each field, because rest and spread syntax is several times slower in a first sync.
+   * @param {Schemas['Reservation']} reservation
+   */
+  reservation: (reservation) => ({
+    id: reservation.id,
+    ownerId: reservation.ownerId,
+    createdAt: reservation.createdAt,
+    updatedAt: reservation.updatedAt,
+    deletedAt: reservation.deletedAt,
+    unitId: reservation.unitId,
+    status: reservation.status,
+    checkIn: reservation.checkIn,
+    checkOut: reservation.checkOut,
+    nights: reservation.nights,
+    guestName: reservation.guestName,
+    guestPhone: reservation.guestPhone,
+    guestEmail: reservation.guestEmail,
+    description: reservation.description,
+    adults: reservation.adults,
+    children: reservation.children,
+    nightlyFeeCents: parseAmount(reservation.nightlyFee),
+    priceAdjustmentCents: parseAmount(reservation.priceAdjustment),
+    totalCents: parseAmount(reservation.total),
+    bookingSource: reservation.bookingSource,
+    notifyCheckIn: reservation.notifyCheckIn,
+    notifyCheckOut: reservation.notifyCheckOut,
+    calendarFeedId: reservation.calendarFeedId,
+    hasConflict: reservation.hasConflict,
   }),
   /** @param {Schemas['Payment']} payment */
   payment: ({ amount, ...fields }) => ({ ...fields, amountCents: parseAmount(amount) }),
