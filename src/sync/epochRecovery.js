@@ -1,5 +1,5 @@
 import { matchesServerRecord } from './recordComparison.js';
-import { ENTITIES, mapEntities } from '../domain/entities.js';
+import { mapEntities } from '../domain/entities.js';
 import { getMutationTarget } from '../stores/mutations.js';
 
 const SERVER_RESTORED_ERROR = {
@@ -18,6 +18,15 @@ function isMissingFromBackup(entity, localRecord, restoredRecord) {
   );
 }
 
+/** The order of the original edits, except that units precede the reservations that need them. */
+function compareResendOrder(first, second) {
+  const isUnitPut = ({ entity, type }) => entity === 'unit' && type === 'put';
+  return (
+    Number(isUnitPut(second)) - Number(isUnitPut(first)) ||
+    Date.parse(first.record.updatedAt) - Date.parse(second.record.updatedAt)
+  );
+}
+
 /**
  * Compares the device's records with `snapshotChanges`, a full pull from a server that was restored
  * from a backup. Returns `drafts`, the mutations that keep what the backup lacks, and `removals`,
@@ -28,7 +37,7 @@ export function planEpochRecovery(replica, snapshotChanges) {
   snapshotChanges.forEach(({ entity, id, record }) => snapshot[entity].set(id, record));
   const mutationTargets = new Set(replica.listMutations().map(getMutationTarget));
 
-  const draftsByEntity = mapEntities(() => []);
+  const drafts = [];
   const removals = [];
   replica.forEachServerRecord((entity, record) => {
     const restoredRecord = snapshot[entity].get(record.id);
@@ -43,10 +52,8 @@ export function planEpochRecovery(replica, snapshotChanges) {
     ) {
       const waitsForReservation =
         entity === 'payment' && !snapshot.reservation.has(record.reservationId);
-      draftsByEntity[entity].push(
-        waitsForReservation ? draft : { ...draft, error: SERVER_RESTORED_ERROR },
-      );
+      drafts.push(waitsForReservation ? draft : { ...draft, error: SERVER_RESTORED_ERROR });
     }
   });
-  return { drafts: ENTITIES.flatMap((entity) => draftsByEntity[entity]), removals };
+  return { drafts: drafts.sort(compareResendOrder), removals };
 }

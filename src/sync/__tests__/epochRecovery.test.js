@@ -68,6 +68,23 @@ test.each([
   ]);
 });
 
+test('rejections list units first, then the edits in their original order', async () => {
+  const { device } = await restoreBackupAfter((_device, server) => {
+    const [firstTime, secondTime, thirdTime] = ['01', '02', '03'].map(
+      (day) => `2100-01-${day}T00:00:00.000Z`,
+    );
+    server.writeRecords('unit', [buildUnit({ id: 'loft', updatedAt: thirdTime })]);
+    server.writeRecords('reservation', [
+      { id: 'marta', adults: 5, updatedAt: secondTime },
+      buildReservation({ id: 'ken', unitId: 'loft', updatedAt: firstTime }),
+    ]);
+  });
+
+  await device.runSync();
+
+  expect(device.listRejections().map(({ recordId }) => recordId)).toEqual(['loft', 'ken', 'marta']);
+});
+
 test('a reservation that is sent again takes its payments with it', async () => {
   const { device, server } = await restoreBackupAfter(async ({ saveReservation, savePayment }) => {
     await saveReservation(kenFields);
