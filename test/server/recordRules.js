@@ -46,7 +46,7 @@ export function assertUnitExists(database, unitId) {
 }
 
 export function assertReservationExists(reservation) {
-  if (reservation?.deletedAt !== null) {
+  if (!reservation) {
     throw new ErrorResponse(422, 'reservation_not_found', 'This reservation no longer exists.');
   }
 }
