@@ -34,9 +34,6 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    # A sync-only middleware in last position makes Django run the whole chain in one thread,
-    # instead of switching threads for every hook.
-    "core.middleware.disable_caching",
 ]
 
 ROOT_URLCONF = "config.urls"
