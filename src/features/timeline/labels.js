@@ -32,8 +32,8 @@ export function getInitials(title) {
 export function listIndicators(occupancy, settings, formatter) {
   return [
     settings.indicatorRate && formatter.formatPercent(calculateOccupancyRate(occupancy)),
-    settings.indicatorOccupied && `${occupancy.occupiedNightCount} booked`,
     settings.indicatorVacant && `${occupancy.vacantNightCount} free`,
+    settings.indicatorOccupied && `${occupancy.occupiedNightCount} booked`,
   ].filter(Boolean);
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import BarShape from './BarShape.jsx';
-import Hatching from './Hatching.jsx';
+import Hatching from '../../../components/Hatching.jsx';
 import { useTheme } from '../../../contexts/ThemeContext.jsx';
 import { DAY_WIDTH, getDateX } from '../geometry.js';
 

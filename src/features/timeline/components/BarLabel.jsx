@@ -6,8 +6,8 @@ import { getReservationTitle } from '../../../domain/reservations.js';
 import { DAY_WIDTH } from '../geometry.js';
 import { getInitials } from '../labels.js';
 
-const START_PADDING = 10;
-const END_PADDING = 6;
+const START_MARGIN = 10;
+const END_MARGIN = 6;
 
 /** The title of a bar of which `width` points are visible; one night has room only for initials. */
 export default function BarLabel({ reservation, hasConflict, width }) {
@@ -23,7 +23,12 @@ export default function BarLabel({ reservation, hasConflict, width }) {
     );
   }
   return (
-    <GridText variant="label" color={color} style={[styles.title, { width }]}>
+    <GridText
+      variant="label"
+      color={color}
+      numberOfLines={hasConflict ? 1 : 2}
+      style={[styles.title, { width: width - START_MARGIN - END_MARGIN }]}
+    >
       {conflictIcon}
       {hasConflict ? ` ${title}` : title}
     </GridText>
@@ -32,5 +37,5 @@ export default function BarLabel({ reservation, hasConflict, width }) {
 
 const styles = StyleSheet.create({
   initials: { textAlign: 'center', textTransform: 'uppercase' },
-  title: { paddingLeft: START_PADDING, paddingRight: END_PADDING },
+  title: { marginLeft: START_MARGIN, lineHeight: 15 },
 });

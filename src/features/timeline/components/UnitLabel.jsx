@@ -1,39 +1,41 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import GridText from './GridText.jsx';
 import { spacing } from '../../../styles/theme.js';
 
-/** At the default text size. */
 const INDICATORS_PER_LINE = 2;
-const NO_BREAK_SPACE = '\u00a0';
+/** The largest scale at which a line of indicators fits the unit column of a phone. */
+const INDICATOR_MAX_FONT_SCALE = 1.1;
 
-/** A unit's colour, name and `indicators`. Long indicators take the name's second line. */
+/** A unit's colour, name and `indicators`. A third indicator takes the name's second line. */
 export default function UnitLabel({ unit, indicators }) {
-  const indicatorLineCount =
-    indicators.length * PixelRatio.getFontScale() > INDICATORS_PER_LINE ? 2 : 1;
+  const lines = [indicators.slice(0, INDICATORS_PER_LINE), indicators.slice(INDICATORS_PER_LINE)]
+    .map((lineIndicators) => lineIndicators.join(' · '))
+    .filter(Boolean);
   return (
     <View style={styles.label}>
       <View style={[styles.chip, { backgroundColor: unit.color }]} />
-      <GridText variant="label" numberOfLines={3 - indicatorLineCount} style={styles.name}>
+      <GridText variant="label" numberOfLines={lines.length > 1 ? 1 : 2} style={styles.name}>
         {unit.name}
       </GridText>
-      {indicators.length > 0 && (
+      {lines.map((line, lineIndex) => (
         <GridText
+          key={lineIndex}
           variant="smallCaption"
           color="secondary"
-          numberOfLines={indicatorLineCount}
+          maxFontSizeMultiplier={INDICATOR_MAX_FONT_SCALE}
           style={styles.indicators}
         >
-          {indicators.map((text) => text.replace(' ', NO_BREAK_SPACE)).join(' · ')}
+          {line}
         </GridText>
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, justifyContent: 'center', gap: 1, paddingLeft: 18, paddingRight: 2 },
+  label: { flex: 1, justifyContent: 'center', paddingLeft: 18, paddingRight: 2 },
   chip: { position: 'absolute', left: spacing.sm, width: 4, height: 32, borderRadius: 2 },
-  name: { lineHeight: 15 },
-  indicators: { lineHeight: 14, letterSpacing: -0.2 },
+  name: { lineHeight: 16 },
+  indicators: { letterSpacing: -0.2 },
 });
