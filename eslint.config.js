@@ -92,5 +92,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.config.js', '**/*.mjs', 'bench/**', 'e2e/**', 'faults/**', 'plugins/**'],
     languageOptions: { globals: globals.node },
+    // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 ]);
