@@ -1385,6 +1385,11 @@ components:
           type: integer
           minimum: 1
           description: Quoted in error messages.
+        fingerprint:
+          type: string
+          minLength: 1
+          description: As in the preview.
+          maxLength: 32
         unitId:
           type: string
           format: uuid
@@ -1702,6 +1707,15 @@ components:
       properties:
         rowNumber:
           type: integer
+        fingerprint:
+          type: string
+        importedUnitId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The unit that holds this row's reservation from an earlier
+            import.
+          readOnly: true
         unitName:
           type: string
           nullable: true
@@ -1777,9 +1791,11 @@ components:
       - children
       - currency
       - description
+      - fingerprint
       - guestEmail
       - guestName
       - guestPhone
+      - importedUnitId
       - nightlyFee
       - paid
       - problem

@@ -16,6 +16,8 @@ class ImportBatch(models.Model):
     undone_at = models.DateTimeField(null=True)
     unit_ids = ArrayField(models.UUIDField())
     reservation_ids = ArrayField(models.UUIDField())
+    # The fingerprint of the row behind each of `reservation_ids`, in the same order.
+    row_fingerprints = ArrayField(models.TextField(), default=list)
     reservation_count = models.PositiveIntegerField()
     duplicate_count = models.PositiveIntegerField()
 

@@ -1,6 +1,7 @@
 import codecs
 from contextlib import suppress
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -9,7 +10,7 @@ from imports.parsing.dates import DateOrder
 from imports.parsing.fields import Field
 from imports.parsing.limits import MAX_COLUMN_COUNT
 from imports.parsing.numbers import DecimalSeparator
-from imports.parsing.parsed_rows import ProblemCode
+from imports.parsing.parsed_rows import ParsedRow, ProblemCode
 from imports.parsing.skipped_rows import SkipReason
 from reservations.models import BookingSource, ReservationStatus
 
@@ -72,6 +73,8 @@ class RowProblemSerializer(CamelCaseSerializer):
 
 class PreviewRowSerializer(CamelCaseSerializer):
     row_number = serializers.IntegerField()
+    fingerprint = serializers.CharField()
+    imported_unit_id = serializers.SerializerMethodField("get_imported_unit_id")
     unit_name = serializers.CharField(allow_null=True)
     guest_name = serializers.CharField(allow_null=True)
     check_in = serializers.DateField(allow_null=True)
@@ -92,6 +95,11 @@ class PreviewRowSerializer(CamelCaseSerializer):
         child=serializers.CharField(), help_text="Optional cells that were moved to `description`."
     )
     problem = RowProblemSerializer(allow_null=True)
+
+    def get_imported_unit_id(self, row: ParsedRow) -> UUID | None:
+        """The unit that holds this row's reservation from an earlier import."""
+        unit_ids: dict[str, UUID] = self.context["unit_ids_by_fingerprint"]
+        return unit_ids.get(row.fingerprint)
 
 
 class SkippedRowSerializer(CamelCaseSerializer):

@@ -18,6 +18,7 @@ MAX_NIGHTLY_FEE = Decimal("99999999.99")
 @dataclass(frozen=True)
 class ImportRow:
     row_number: int
+    fingerprint: str
     reservation: Reservation
     payment: Payment | None
 
@@ -26,6 +27,7 @@ def build_import_row(
     *,
     row_number: int,
     total: Decimal,
+    fingerprint: str = "",
     nightly_fee: Decimal | None = None,
     paid: Decimal | None = None,
     **reservation_fields: Any,
@@ -37,7 +39,7 @@ def build_import_row(
     except InvalidFieldError as error:
         message = f"Row {row_number}: {error.message}"
         raise UnprocessableError(message, fields=error.fields) from error
-    return ImportRow(row_number, reservation, _build_payment(reservation, paid))
+    return ImportRow(row_number, fingerprint, reservation, _build_payment(reservation, paid))
 
 
 def _set_price(reservation: Reservation, total: Decimal, nightly_fee: Decimal | None) -> None:

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from core.serializers import CamelCaseSerializer, TimestampField
 from imports.models import ImportBatch
+from imports.parsing.fingerprints import FINGERPRINT_LENGTH
 from imports.parsing.limits import MAX_ROW_COUNT
 from reservations.models import Reservation
 from units.models import MAX_UNIT_COUNT, Unit
@@ -20,6 +21,9 @@ class ImportUnitSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]
 
 class ImportRowSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any]):
     row_number = serializers.IntegerField(min_value=1, help_text="Quoted in error messages.")
+    fingerprint = serializers.CharField(
+        max_length=FINGERPRINT_LENGTH, required=False, help_text="As in the preview."
+    )
     unit_id = serializers.UUIDField()
     total = serializers.DecimalField(max_digits=13, decimal_places=2, min_value=Decimal(0))
     paid = serializers.DecimalField(
@@ -30,6 +34,7 @@ class ImportRowSerializer(CamelCaseSerializer, serializers.ModelSerializer[Any])
         model = Reservation
         fields = [
             "row_number",
+            "fingerprint",
             "unit_id",
             "status",
             "check_in",

@@ -9,7 +9,7 @@ from core.errors import InvalidFieldError
 from imports.collisions import check_overlaps, exclude_duplicates
 from imports.models import ImportBatch
 from imports.rows import ImportRow, build_import_row
-from imports.selectors import find_batch
+from imports.selectors import find_batch, get_unit_ids_by_fingerprint
 from payments.models import Payment
 from reservations.models import Reservation
 from reservations.selectors import list_reservations
@@ -35,7 +35,10 @@ def create_batch(
     unit_ids = [_create_unit(writer, fields) for fields in units]
     import_rows = [build_import_row(**fields) for fields in rows]
     stored = _list_comparable_reservations(writer.owner.id, import_rows)
-    new_rows = exclude_duplicates(import_rows, stored)
+    imported_fingerprints = get_unit_ids_by_fingerprint(writer.owner.id).keys()
+    new_rows = exclude_duplicates(
+        [row for row in import_rows if row.fingerprint not in imported_fingerprints], stored
+    )
     check_overlaps(new_rows, stored)
     check_reservation_limit(writer.owner.id, added_count=len(new_rows))
     writer.save_records([row.reservation for row in new_rows])
@@ -46,6 +49,7 @@ def create_batch(
         file_name=file_name,
         unit_ids=unit_ids,
         reservation_ids=[row.reservation.id for row in new_rows],
+        row_fingerprints=[row.fingerprint for row in new_rows],
         reservation_count=len(new_rows),
         duplicate_count=len(import_rows) - len(new_rows),
     )

@@ -11,7 +11,7 @@ from imports.parsing.limits import MAX_FILE_SIZE
 from imports.parsing.preview import PreviewOptions, build_preview
 from imports.preview_serializers import PreviewSerializer, PreviewUploadSerializer
 from imports.request_parsers import LargeJSONParser
-from imports.selectors import list_recent_batches
+from imports.selectors import get_unit_ids_by_fingerprint, list_recent_batches
 from imports.serializers import ImportBatchSerializer, ImportSerializer
 from imports.services import create_batch, undo_batch
 from sync.base_views import ID_PARAMETER, parse_record_id
@@ -27,7 +27,9 @@ class PreviewView(OwnerView):
         """Read the reservations in an .xlsx, .xls, .ods or CSV file, and store nothing."""
         options = validate_data(PreviewUploadSerializer, request.data)
         content = options.pop("file").read(MAX_FILE_SIZE + 1)
-        return Response(PreviewSerializer(build_preview(content, PreviewOptions(**options))).data)
+        preview = build_preview(content, PreviewOptions(**options))
+        context = {"unit_ids_by_fingerprint": get_unit_ids_by_fingerprint(self.owner.id)}
+        return Response(PreviewSerializer(preview, context=context).data)
 
 
 class ImportListView(OwnerView):

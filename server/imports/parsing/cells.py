@@ -7,7 +7,7 @@ Cell = str | float
 
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
-LINE_SEPARATORS = re.compile(r"[\s\x00-\x1f\x7f\ufeff]+")
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f\ufeff]")
 MAX_EXCERPT_LENGTH = 60
 
 
@@ -31,7 +31,9 @@ def format_text(cell: Cell) -> str:
 
 
 def format_line(cell: Cell) -> str:
-    return LINE_SEPARATORS.sub(" ", format_text(cell)).strip()
+    if cell == "":
+        return ""
+    return " ".join(CONTROL_CHARACTERS.sub(" ", format_text(cell)).split())
 
 
 def format_excerpt(cell: Cell) -> str:

@@ -7,6 +7,7 @@ from imports.parsing.cells import Cell, format_text, list_words
 from imports.parsing.errors import AmbiguousCellError, InvalidCellError
 from imports.parsing.synonyms import MONTH_NUMBERS
 
+CACHED_DATE_COUNT = 16_384
 MAX_DATE_TEXT_LENGTH = 60
 SERIAL_EPOCH = date(1899, 12, 30)
 SERIAL_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
@@ -20,6 +21,7 @@ class DateOrder(StrEnum):
     MONTH_FIRST = "monthFirst"
 
 
+@lru_cache(maxsize=CACHED_DATE_COUNT)
 def parse_date(cell: Cell, date_order: DateOrder | None) -> date:
     """Without `date_order`, only a cell that reads the same in both orders is accepted."""
     readings = {find_date(cell, order) for order in ([date_order] if date_order else DateOrder)}
@@ -42,7 +44,7 @@ def is_formatted_date(cell: Cell) -> bool:
     return not is_serial_number and any(find_date(cell, order) for order in DateOrder)
 
 
-@lru_cache(maxsize=16_384)
+@lru_cache(maxsize=CACHED_DATE_COUNT)
 def _find_date_in_text(text: str, date_order: DateOrder) -> date | None:
     if match := SERIAL_PATTERN.fullmatch(text):
         return SERIAL_EPOCH + timedelta(days=int(match[1]))

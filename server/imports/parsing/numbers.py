@@ -64,7 +64,7 @@ def list_amount_readings(cell: Cell) -> tuple[dict[DecimalSeparator, Decimal], s
     """Return the value of `cell` under each separator that fits it, and its currency."""
     cell = _expand_exponent(cell)
     if not isinstance(cell, str):
-        return dict.fromkeys(DecimalSeparator, Decimal(format_text(cell))), None
+        return dict.fromkeys(NUMBER_PATTERNS, Decimal(format_text(cell))), None
     text = IGNORED_CHARACTERS.sub("", unicodedata.normalize("NFKC", cell)).replace("−", "-")
     match = AMOUNT_PATTERN.fullmatch(text)
     if match is None:

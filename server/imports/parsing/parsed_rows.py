@@ -26,6 +26,7 @@ class ParsedRow:
     """One reservation of a file. A value is `None` when it is absent or unreadable."""
 
     row_number: int
+    fingerprint: str = ""
     unit_name: str | None = None
     guest_name: str | None = None
     check_in: date | None = None

@@ -1,12 +1,14 @@
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, field
 from decimal import Decimal
+from hashlib import sha256
 
 from imports.parsing.cells import Row, format_excerpt, normalize_label
 from imports.parsing.currencies import list_currency_codes
 from imports.parsing.dates import DateOrder
 from imports.parsing.errors import UnreadableFileError
 from imports.parsing.fields import Field, Marker
+from imports.parsing.fingerprints import build_fingerprint
 from imports.parsing.notation import infer_date_order, infer_decimal_separator
 from imports.parsing.numbers import DecimalSeparator
 from imports.parsing.parsed_rows import ParsedRow, ProblemCode
@@ -82,6 +84,10 @@ def build_preview(content: bytes, options: PreviewOptions) -> Preview:
         options.status_mapping,
     )
     rows, skipped_rows = _parse_rows(table, parser)
+    sheet_key = sha256(content).hexdigest() + sheet_name
+    for row in rows:
+        row.fingerprint = build_fingerprint(row, sheet_key)
+        row.problems.extend(list_rule_violations(row))
     return Preview(
         sheet_names=[name for name in sheets if name != CSV_SHEET_NAME],
         sheet=sheet_name or None,
@@ -118,8 +124,6 @@ def _parse_rows(table: Table, parser: RowParser) -> tuple[list[ParsedRow], list[
             skipped_rows.append(build_skipped_row(row, SkipReason.INSTALMENT))
         else:
             rows_by_key[key] = parser.parse_row(row)
-    for parsed_row in rows_by_key.values():
-        parsed_row.problems.extend(list_rule_violations(parsed_row))
     return list(rows_by_key.values()), skipped_rows
 
 

@@ -58,6 +58,8 @@ class RowParser:
         return find_header_currency(header)
 
     def _find_cell(self, row: Row, name: Field) -> Cell | None:
+        if name not in self.table.mapping:
+            return None
         cell = self.table.get_cell(row, name)
         return None if isinstance(cell, str) and PLACEHOLDER_PATTERN.fullmatch(cell) else cell
 

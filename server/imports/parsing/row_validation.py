@@ -1,7 +1,9 @@
 """Applies the rules of a write to a parsed row, so that the preview shows what would fail."""
 
 from collections.abc import Iterator
+from datetime import timedelta
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any, TypeVar
 
 from django.core.exceptions import ValidationError
@@ -24,11 +26,13 @@ TEXT_FIELDS = {
 }
 AMOUNT_FIELDS = {
     "nightly fee": ("nightly_fee", Reservation._meta.get_field("nightly_fee")),
+    # The adjustment can have to hold the whole total.
     "total": ("total", Reservation._meta.get_field("price_adjustment")),
     "amount paid": ("paid", Payment._meta.get_field("amount")),
 }
 
 
+@lru_cache(maxsize=128)
 def parse_person_count(cell: Cell) -> int:
     return _require_valid(Reservation._meta.get_field("children"), parse_count(cell))
 
@@ -54,27 +58,34 @@ def _check_dates(row: ParsedRow) -> Iterator[str]:
         return
     if not all(MIN_DATE <= value <= MAX_DATE for value in (row.check_in, row.check_out)):
         yield f"Dates must be between {MIN_DATE.year} and {MAX_DATE.year}."
+    elif message := _find_duration_error(row.check_out - row.check_in):
+        yield message
+
+
+@lru_cache(maxsize=512)
+def _find_duration_error(duration: timedelta) -> str | None:
+    # A block is subject to the date rules only.
+    block = Reservation(
+        status=ReservationStatus.BLOCKED, check_in=MIN_DATE, check_out=MIN_DATE + duration
+    )
     try:
-        # A block is subject to the date rules only.
-        status = ReservationStatus.BLOCKED
-        clean_reservation(
-            Reservation(check_in=row.check_in, check_out=row.check_out, status=status)
-        )
+        clean_reservation(block)
     except InvalidFieldError as error:
-        yield error.message
+        return error.message
+    return None
 
 
 def _check_amounts(row: ParsedRow) -> Iterator[str]:
     if min(row.total or Decimal(0), row.nightly_fee or Decimal(0)) < 0:
         yield "The price can’t be below zero."
     for label, (name, model_field) in AMOUNT_FIELDS.items():
-        if not _is_valid(model_field, getattr(row, name)):
+        if (value := getattr(row, name)) and not _is_valid(model_field, value):
             yield f"The {label} is too large."
 
 
 def _check_texts(row: ParsedRow) -> Iterator[str]:
     for label, (name, model_field) in TEXT_FIELDS.items():
-        if not _is_valid(model_field, getattr(row, name)):
+        if (value := getattr(row, name)) and not _is_valid(model_field, value):
             yield f"The {label} is longer than {model_field.max_length:,} characters."
 
 

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from django.core.files.uploadedfile import SimpleUploadedFile
+
 
 def build_row(unit_id, **overrides):
     row = {
@@ -24,3 +26,8 @@ def post_import(api_client, rows, **overrides):
 
 def pull_active_records(api_client, key):
     return [record for record in api_client.get("/sync").json()[key] if not record["deletedAt"]]
+
+
+def post_preview(api_client, content, **options):
+    body = {"file": SimpleUploadedFile("bookings.csv", content), **options}
+    return api_client.post("/imports/preview", body, format="multipart")

@@ -27,7 +27,8 @@ def read_expected_result(path):
 def preview_file(content, **options):
     """Return the response body for `content`, which is bytes or CSV text."""
     content = content.encode() if isinstance(content, str) else content
-    return PreviewSerializer(build_preview(content, PreviewOptions(**options))).data
+    preview = build_preview(content, PreviewOptions(**options))
+    return PreviewSerializer(preview, context={"unit_ids_by_fingerprint": {}}).data
 
 
 def preview_row(cells_by_header, **options):

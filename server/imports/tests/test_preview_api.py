@@ -1,17 +1,13 @@
 import json
+from unittest.mock import ANY
 
 import pytest
-from django.core.files.uploadedfile import SimpleUploadedFile
 from rest_framework.test import APIClient
 
+from imports.tests.factories import post_preview
 from imports.tests.files import SAMPLE_DIRECTORY
 
 GERMAN_FILE = (SAMPLE_DIRECTORY / "owner-german-semicolon-windows-1252.csv").read_bytes()
-
-
-def post_preview(api_client, content, **options):
-    body = {"file": SimpleUploadedFile("bookings.csv", content), **options}
-    return api_client.post("/imports/preview", body, format="multipart")
 
 
 def test_preview_returns_rows(api_client):
@@ -19,6 +15,8 @@ def test_preview_returns_rows(api_client):
 
     assert response.json()["rows"][0] == {
         "rowNumber": 4,
+        "fingerprint": ANY,
+        "importedUnitId": None,
         "unitName": "Möwe",
         "guestName": "Jürgen Weiß",
         "checkIn": "2031-04-03",

@@ -10,15 +10,22 @@ const SKIP_MESSAGES = {
   noUnit: 'You left this unit out.',
 };
 
-function describeNewEntry({ row }) {
+function describeNewEntry({ row, activeReservation }) {
   const notes = row.unrecognizedValues.map((value) => `“${value}” goes in the description.`);
   if (row.guestName === null && row.status !== 'blocked') {
     notes.unshift('The file has no name for this guest.');
+  }
+  if (activeReservation && !activeReservation.rowNumber) {
+    const title = getReservationTitle(activeReservation);
+    notes.unshift(`${title} still holds these nights in Stayline. Importing doesn’t cancel that.`);
   }
   return notes.join(' ');
 }
 
 function describeDuplicateEntry({ otherReservation }) {
+  if (!otherReservation) {
+    return 'You imported this row before.';
+  }
   return otherReservation.rowNumber
     ? `Same as row ${otherReservation.rowNumber}.`
     : `Already in Stayline as ${getReservationTitle(otherReservation)}.`;

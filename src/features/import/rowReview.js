@@ -6,6 +6,9 @@ function classifyRow(row, units, index) {
   if (row.problem) {
     return { category: 'unreadable' };
   }
+  if (row.importedUnitId) {
+    return { category: 'duplicate' };
+  }
   if (units.length === 0 || needsMoreUnits(row, units)) {
     return { category: 'skipped', reason: units.length === 0 ? 'noUnit' : 'tooFewUnits' };
   }
@@ -20,7 +23,9 @@ function classifyRow(row, units, index) {
     return { category: 'overlapping', otherReservation };
   }
   reservations.forEach(index.addReservation);
-  return { category: 'new', reservations };
+  const activeReservation =
+    row.status === 'cancelled' && index.claimDuplicate({ ...parts[0], status: 'confirmed' });
+  return { category: 'new', reservations, activeReservation };
 }
 
 /**

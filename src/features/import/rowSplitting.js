@@ -10,6 +10,7 @@ function getShare(total, partCount, index) {
 export function splitRow(row, units) {
   const fields = {
     rowNumber: row.rowNumber,
+    fingerprint: row.fingerprint,
     status: row.status,
     checkIn: row.checkIn,
     checkOut: row.checkOut,

@@ -30,12 +30,13 @@ export function countRowsByLabel(rows) {
   return rowCounts;
 }
 
-function suggestUnitName(label, existingUnits, units) {
+function suggestUnitName(label, units, importedUnitId) {
   const name = label.replace(LISTING_NUMBER_SUFFIX, '') || label;
   const searchText = normalizeSearchText(name);
   const match =
     findUnitByName(units, label) ??
-    existingUnits.find((unit) => normalizeSearchText(unit.name) === searchText);
+    units.find((unit) => !unit.isNew && normalizeSearchText(unit.name) === searchText) ??
+    units.find((unit) => unit.id === importedUnitId);
   if (match) {
     return match.name;
   }
@@ -57,6 +58,9 @@ function suggestUnitName(label, existingUnits, units) {
  */
 export function matchUnits(rows, existingUnits, choices) {
   const units = [...existingUnits];
+  const importedUnitIds = new Map(
+    rows.filter((row) => row.importedUnitId).map((row) => [row.unitName, row.importedUnitId]),
+  );
 
   function getOrAddUnit(name) {
     if (!findUnitByName(units, name)) {
@@ -69,7 +73,7 @@ export function matchUnits(rows, existingUnits, choices) {
   const matches = [...countRowsByLabel(rows)].map(([label, rowCount]) => {
     const isSuggested = label !== '' && !choices.nameByLabel.has(label);
     const name = isSuggested
-      ? suggestUnitName(label, existingUnits, units)
+      ? suggestUnitName(label, units, importedUnitIds.get(label))
       : choices.nameByLabel.get(label);
     return { label, rowCount, unit: name && getOrAddUnit(name) };
   });

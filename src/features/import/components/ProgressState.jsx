@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText.jsx';
 import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import Icon from '../../../components/Icon.jsx';
+import RatioBar from '../../../components/RatioBar.jsx';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext.jsx';
 
 function StageIcon({ isDone, isActive }) {
@@ -32,9 +33,9 @@ export default function ProgressState({ title, message, stages, stageIndex, uplo
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
-          style={styles.track}
+          style={styles.bar}
         >
-          <View style={[styles.fill, { width: `${percent}%` }]} />
+          <RatioBar ratio={percent / 100} />
         </View>
         {stages.map((stage, index) => (
           <View key={stage} style={styles.stage}>
@@ -51,11 +52,10 @@ export default function ProgressState({ title, message, stages, stageIndex, uplo
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ spacing }) =>
   StyleSheet.create({
     card: { width: 272, gap: spacing.md },
-    track: { marginBottom: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.border },
-    fill: { minWidth: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.control },
+    bar: { marginBottom: spacing.xs },
     stage: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     stageIcon: { width: 24, alignItems: 'center' },
     stageLabel: { flex: 1 },

@@ -36,14 +36,14 @@ export default function ReviewEntryCard({ entry, onChooseUnits }) {
       <View style={[styles.unitBar, units[0] && { backgroundColor: units[0].color }]} />
       <View style={styles.content}>
         <View style={styles.heading}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
-            {getEntryTitle(entry)}
-          </AppText>
-          {hasStatusBadge && <Badge label={STATUS_LABELS[row.status]} tone="neutral" />}
-          {Boolean(row.totalCents) && (
-            <AppText variant="amount" style={styles.total}>
-              {formatter.formatMoney(row.totalCents)}
+          <View style={styles.titleGroup}>
+            <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+              {getEntryTitle(entry)}
             </AppText>
+            {hasStatusBadge && <Badge label={STATUS_LABELS[row.status]} tone="neutral" />}
+          </View>
+          {Boolean(row.totalCents) && (
+            <AppText variant="amount">{formatter.formatMoney(row.totalCents)}</AppText>
           )}
         </View>
         <AppText variant="caption" color="secondary">
@@ -73,8 +73,14 @@ const createStyles = ({ colors, radii, spacing }) =>
     card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
     unitBar: { width: 4, borderRadius: radii.pill, backgroundColor: colors.controlTrack },
     content: { flex: 1, gap: 2 },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    heading: { flexDirection: 'row', gap: spacing.sm },
+    titleGroup: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
     title: { flexShrink: 1 },
-    total: { flexShrink: 0, marginLeft: 'auto' },
     action: { alignSelf: 'flex-start', marginTop: spacing.xs },
   });

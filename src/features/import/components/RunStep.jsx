@@ -5,6 +5,7 @@ import UndoImportButton from './UndoImportButton.jsx';
 import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
+import { useIsConnected } from '../../../hooks/useIsConnected.js';
 
 const STAGES = ['Sending the rows', 'Saving reservations', 'Updating your timeline'];
 const REJECTION_STATUSES = [409, 422];
@@ -31,6 +32,7 @@ function Failure({ run }) {
 /** The progress and then the outcome of `run`, a result of `useImportRun`. */
 export default function RunStep({ run, importName, restartLabel, onRestart }) {
   const navigation = useNavigation();
+  const isConnected = useIsConnected();
   const { formatCount } = useFormatter();
 
   if (run.status === 'pending') {
@@ -42,15 +44,15 @@ export default function RunStep({ run, importName, restartLabel, onRestart }) {
     return <Failure run={run} />;
   }
   const { reservationCount, duplicateCount } = run.batch;
+  const duplicateMessage = `${formatCount(duplicateCount, 'other was', 'others were')} already in Stayline.`;
+  const syncMessage = isConnected
+    ? 'Your timeline, revenue and occupancy are up to date.'
+    : 'Your timeline updates as soon as you’re back online.';
   return (
     <EmptyState
       icon="checkmark-done"
       title={`${formatCount(reservationCount, 'reservation')} imported`}
-      message={
-        duplicateCount > 0
-          ? `${formatCount(duplicateCount, 'other was', 'others were')} already in Stayline.`
-          : 'Your timeline, revenue and occupancy are up to date.'
-      }
+      message={[duplicateCount > 0 && duplicateMessage, syncMessage].filter(Boolean).join(' ')}
     >
       <Button
         label="Open the timeline"

@@ -62,7 +62,7 @@ export default function StartStep({ onChooseFile }) {
           ))}
         </RowGroup>
         <AppText variant="caption" color="secondary">
-          Excel, OpenDocument or CSV, up to 10 MB and 50,000 rows.
+          Excel, ODS or CSV, up to 10 MB and 50,000 rows.
         </AppText>
       </Section>
     </ScrollContent>

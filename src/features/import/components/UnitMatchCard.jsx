@@ -18,17 +18,19 @@ export default function UnitMatchCard({ title, detail, units, prompt, onPress })
     <Touchable aria-label={label} onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.lines}>
-          <AppText variant="caption" color="secondary">
-            <AppText variant="label" color="secondary">
+          <View style={styles.heading}>
+            <AppText variant="label" color="secondary" style={styles.text}>
               {title}
             </AppText>
-            {` · ${detail}`}
-          </AppText>
+            <AppText variant="caption" color="secondary">
+              {detail}
+            </AppText>
+          </View>
           {units.map((unit) => (
             <View key={unit.id} style={styles.line}>
               <Icon name="return-down-forward" size={18} color="secondary" />
               <UnitSwatch color={unit.color} />
-              <AppText variant="rowTitle" style={styles.unitName}>
+              <AppText variant="rowTitle" style={styles.text}>
                 {unit.name}
               </AppText>
               {unit.isNew && <Badge label="New unit" />}
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: spacing.xs },
   line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  unitName: { flexShrink: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  text: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import NewUnitForm from './NewUnitForm.jsx';
 import Button from '../../../components/Button.jsx';
+import Icon from '../../../components/Icon.jsx';
 import OptionRow from '../../../components/OptionRow.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Sheet from '../../../components/Sheet.jsx';
@@ -50,6 +51,31 @@ export default function UnitPickerSheet({
     onLeaveOut();
   }
 
+  function renderUnit({ name, color, isNew }) {
+    const isSelected = selectedNames.includes(name);
+    const checkboxProps = {
+      role: 'checkbox',
+      trailing: (
+        <Icon
+          name={isSelected ? 'checkbox' : 'square-outline'}
+          color={isSelected ? 'accent' : 'secondary'}
+        />
+      ),
+    };
+    return (
+      <OptionRow
+        key={name}
+        aria-label={name}
+        title={name}
+        subtitle={isNew && 'New unit'}
+        leading={<UnitSwatch color={color} />}
+        isSelected={isSelected}
+        onPress={() => setSelected(name, !isSelected)}
+        {...(isMultiple && checkboxProps)}
+      />
+    );
+  }
+
   const isComplete = selectedNames.length === requiredCount;
   const footer = isMultiple ? (
     <Button
@@ -65,18 +91,7 @@ export default function UnitPickerSheet({
     <Sheet isVisible title={title} footer={footer} onClose={onClose}>
       {listedUnits.length > 0 && (
         <RowGroup role={isMultiple ? 'group' : 'radiogroup'} aria-label="Units">
-          {listedUnits.map(({ name, color, isNew }) => (
-            <OptionRow
-              key={name}
-              role={isMultiple ? 'checkbox' : 'radio'}
-              aria-label={name}
-              title={name}
-              value={isNew && 'New'}
-              leading={<UnitSwatch color={color} />}
-              isSelected={selectedNames.includes(name)}
-              onPress={() => setSelected(name, !selectedNames.includes(name))}
-            />
-          ))}
+          {listedUnits.map(renderUnit)}
         </RowGroup>
       )}
       <NewUnitForm onAdd={addUnit} />

@@ -12,13 +12,17 @@ import { getRoomCount, needsMoreUnits } from '../unitMatching.js';
 
 const NO_LABEL_TITLE = 'No unit in the file';
 
+function isNewMultiRoomRow(row) {
+  return getRoomCount(row) > 1 && !row.problem && !row.importedUnitId;
+}
+
 export default function UnitsStep({ preview, plan, onContinue }) {
   const { formatCount, formatDateRange } = useFormatter();
   const [editedMatch, setEditedMatch] = useState(null);
   const [editedRow, setEditedRow] = useState(null);
   const { units, matches, listRowUnits } = plan.unitMatching;
   const items = useMemo(
-    () => [...matches, ...preview.rows.filter((row) => !row.problem && getRoomCount(row) > 1)],
+    () => [...matches, ...preview.rows.filter(isNewMultiRoomRow)],
     [matches, preview],
   );
   const hasOpenMatch = matches.some(({ unit }) => unit === undefined);
