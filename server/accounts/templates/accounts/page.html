@@ -12,10 +12,11 @@
   <body>
     <header>
       <div class="brand">
-        <svg width="28" height="28" viewBox="0 0 28 28" fill="currentColor" aria-hidden="true">
-          <rect x="1" y="3" width="16" height="6" rx="3"/>
-          <rect x="9" y="11" width="18" height="6" rx="3" opacity=".7"/>
-          <rect x="4" y="19" width="15" height="6" rx="3"/>
+        <svg width="32" height="32" viewBox="0 0 64 64" fill="#15803d" aria-hidden="true">
+          <rect width="64" height="64" rx="15" fill="white"/>
+          <polygon points="25,15 52,15 48,24 21,24"/>
+          <polygon points="16,27.5 52,27.5 48,36.5 12,36.5" opacity=".65"/>
+          <polygon points="16,40 43,40 39,49 12,49"/>
         </svg>
         Stayline
       </div>
