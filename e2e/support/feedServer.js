@@ -27,7 +27,6 @@ export function buildCalendar(events, productId = PRODUCT_IDS.airbnb) {
 }
 
 /** Playwright fixture: a fake of the platforms' feed servers, on loopback. */
-// eslint-disable-next-line no-empty-pattern
 export async function provideFeedServer({}, provide) {
   const feedsByPath = new Map();
   const server = createServer((request, response) => {

@@ -15,7 +15,6 @@ export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
 
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     ({}, provide) => provide(JSON.parse(process.env.STAYLINE_TEST_SERVER)),
     { scope: 'worker' },
   ],

@@ -24,14 +24,12 @@ async function startRestartableProcess(startProcess) {
 
 /** Each check gets its own PostgreSQL, Redis and two web processes, and no Celery worker. */
 export const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   async postgres({}, provide) {
     const postgres = await startPostgres();
     await provide(postgres);
     await postgres.removeInstance();
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   async redis({}, provide) {
     const redis = await startRestartableProcess(startRedis);
     await provide(redis);
