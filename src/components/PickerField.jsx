@@ -30,6 +30,7 @@ export default function PickerField({
           isActive && fieldStyles.focusedBox,
           isInvalid && fieldStyles.invalidBox,
         ]}
+        disabledStyle={fieldStyles.readOnlyBox}
         {...touchableProps}
       >
         {leading}

@@ -47,7 +47,7 @@ export default function ReservationRow({ reservation, note, onPress }) {
               <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
                 {title}
               </AppText>
-              {badge && <Badge {...badge} />}
+              {badge && badge.label !== title && <Badge {...badge} />}
             </View>
             <AppText
               variant={isPriceMissing(reservation) ? 'label' : 'amount'}

@@ -1,12 +1,17 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 /** The base of every control: a button with pressed and disabled feedback. */
-export default function Touchable({ style, disabled, ...pressableProps }) {
+export default function Touchable({
+  style,
+  disabled,
+  disabledStyle = styles.disabled,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && disabledStyle]}
       {...pressableProps}
     />
   );

@@ -15,5 +15,6 @@ export const createFieldStyles = ({ colors, radii, sizes, spacing }) =>
       backgroundColor: colors.surface,
     },
     focusedBox: { borderColor: colors.accent },
+    readOnlyBox: { backgroundColor: colors.subtle },
     invalidBox: { borderColor: colors.boundary },
   });

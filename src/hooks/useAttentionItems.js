@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useCalendarFeeds, useRejectedMutations, useReservations } from './useRecords.js';
-import { holdsNights } from '../domain/reservations.js';
+import { useCalendarFeeds, useRejectedMutations, useReservationsByUnitId } from './useRecords.js';
+import { findOverlappingReservation } from '../domain/overlap.js';
 
 const FEED_FAILURE_THRESHOLD_MS = 3_600_000;
 const CLOCK_INTERVAL_MS = 60_000;
@@ -22,12 +22,20 @@ function useFailingFeeds() {
   );
 }
 
+/** `hasConflict` is set by the server, so it outlasts an overlap that the owner ends offline. */
+function listConflicts(unitReservations) {
+  return unitReservations.filter(
+    (reservation) =>
+      reservation.hasConflict && findOverlappingReservation(unitReservations, reservation),
+  );
+}
+
 /** Returns everything that "Needs attention" lists. */
 export function useAttentionItems() {
-  const reservations = useReservations();
+  const reservationsByUnitId = useReservationsByUnitId();
   const conflicts = useMemo(
-    () => reservations.filter((reservation) => reservation.hasConflict && holdsNights(reservation)),
-    [reservations],
+    () => [...reservationsByUnitId.values()].flatMap(listConflicts),
+    [reservationsByUnitId],
   );
   return { conflicts, rejections: useRejectedMutations(), failingFeeds: useFailingFeeds() };
 }

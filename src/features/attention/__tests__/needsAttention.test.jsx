@@ -54,9 +54,20 @@ test('discarding the last rejected edit leaves nothing to attend to', async () =
 test('a double booking shows in the banner', async () => {
   const reservation = buildReservation({ unitId: unit.id, hasConflict: true });
 
-  await renderApp({ units: [unit], reservations: [reservation] });
+  await renderApp({
+    units: [unit],
+    reservations: [reservation, buildReservation({ unitId: unit.id })],
+  });
 
   expect(screen.getByText('Needs attention: 1 double booking')).toBeOnTheScreen();
+});
+
+test('a flagged reservation whose overlap has ended shows no banner', async () => {
+  const reservation = buildReservation({ unitId: unit.id, hasConflict: true });
+
+  await renderApp({ units: [unit], reservations: [reservation] });
+
+  expect(screen.queryByText(/Needs attention/)).toBeNull();
 });
 
 test('a feed that has failed for an hour is listed with its error', async () => {

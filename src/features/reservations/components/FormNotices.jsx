@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 
-import NoticeButton from './NoticeButton.jsx';
 import Notice from '../../../components/Notice.jsx';
+import NoticeButton from '../../../components/NoticeButton.jsx';
 import RejectionNotice from '../../../components/RejectionNotice.jsx';
 import { useFindOverlap } from '../hooks/useFindOverlap.js';
 import { getPlatformName } from '../platformName.js';

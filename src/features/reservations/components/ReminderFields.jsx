@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
-import NoticeButton from './NoticeButton.jsx';
 import Notice from '../../../components/Notice.jsx';
+import NoticeButton from '../../../components/NoticeButton.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import SwitchRow from '../../../components/SwitchRow.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';

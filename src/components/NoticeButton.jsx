@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import Button from '../../../components/Button.jsx';
+import Button from './Button.jsx';
 
 /** The action inside a `Notice`. */
 export default function NoticeButton(buttonProps) {
