@@ -142,6 +142,23 @@ describe('an edit that is older than the server’s record', () => {
   });
 });
 
+test.each([
+  ['moved', { checkOut: '2031-06-15' }],
+  ['cancelled', { status: 'cancelled' }],
+])('an edit of a reservation that its feed %s is not announced', async (_description, fields) => {
+  const { device, server } = await createSignedInDevice({
+    units: [unit],
+    reservations: [buildReservation({ id: 'guest', unitId: unit.id, calendarFeedId: 'feed' })],
+  });
+  await device.saveReservation({ id: 'guest', guestName: 'Ken Ito' });
+  server.writeRecords('reservation', [{ id: 'guest', ...fields }]);
+
+  await device.runSync();
+
+  expect(device.getRecords().reservations).toMatchObject([{ guestName: 'Ken Ito', ...fields }]);
+  expect(device.onEditOverridden).not.toHaveBeenCalled();
+});
+
 describe('crash reports', () => {
   test('a rejection is reported without the message that names a guest', async () => {
     const { device, services } = await createDeviceWithEdit(buildErrorResponse(409));
