@@ -4,6 +4,9 @@ import { ENTITIES } from '../../domain/entities.js';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+/** A full page is about 400 kB compressed, which must also complete on a slow connection. */
+const PULL_TIMEOUT_MS = 60_000;
+
 const COLLECTION_NAMES = {
   unit: 'units',
   calendarFeed: 'calendarFeeds',
@@ -50,7 +53,12 @@ function listPageRecords(page, entity) {
 /** Resolves with one page of `{ entity, id, record }` changes after `cursor` (`null` for all). */
 export async function fetchChangePage(apiClient, cursor, signal) {
   /** @type {Schemas['PullPage']} */
-  const page = await apiClient.request({ url: '/sync', params: { since: cursor }, signal });
+  const page = await apiClient.request({
+    url: '/sync',
+    params: { since: cursor },
+    timeout: PULL_TIMEOUT_MS,
+    signal,
+  });
   if (typeof page?.cursor !== 'string') {
     throw new NetworkError();
   }
