@@ -8,6 +8,17 @@ import { createRecordStore } from '../stores/recordStore.js';
 import { createSessionStore } from '../stores/sessionStore.js';
 import { createSyncStore } from '../stores/syncStore.js';
 
+/** Synced records live in the stores, so react-query keeps nothing after an unmount. */
+const DEFAULT_QUERY_OPTIONS = {
+  queries: { gcTime: 0 },
+  mutations: {
+    // Not 0, because react-query repeats this timer while an unobserved mutation is pending.
+    gcTime: 200,
+    // Offline, an online-only write fails with a message instead of running at some later time.
+    networkMode: 'always',
+  },
+};
+
 /**
  * Builds the data layer of one device. It renders nothing and imports no native module, so it also
  * runs in plain Node.
@@ -24,8 +35,7 @@ export function createSyncEngine(
     recordStore: createRecordStore(),
     syncStore: createSyncStore(),
   };
-  // Offline, an online-only write fails with a message instead of running at some later time.
-  const queryClient = new QueryClient({ defaultOptions: { mutations: { networkMode: 'always' } } });
+  const queryClient = new QueryClient({ defaultOptions: DEFAULT_QUERY_OPTIONS });
   const apiClient = createApiClient({
     apiUrl: services.config.apiUrl,
     httpAdapter: services.httpAdapter,
