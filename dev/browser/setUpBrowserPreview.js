@@ -1,6 +1,7 @@
 import { createBrowserServices } from './createBrowserServices.js';
 import { installKeyboardShortcuts } from './installKeyboardShortcuts.js';
 import { installTouchArbitration } from './installTouchArbitration.js';
+import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout.js';
 
 /**
  * Prepares the page and returns the services. Playwright sets `globalThis.stayline.options` before
@@ -21,5 +22,6 @@ export function setUpBrowserPreview(apiPort) {
 
   installKeyboardShortcuts(services);
   installTouchArbitration();
+  preserveCoveredScreenLayout();
   return services;
 }
