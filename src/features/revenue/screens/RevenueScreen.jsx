@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -7,8 +7,8 @@ import FirstSyncGate from '../../../components/FirstSyncGate.jsx';
 import RangeFilter from '../../../components/RangeFilter.jsx';
 import Screen from '../../../components/Screen.jsx';
 import SplitLayout from '../../../components/SplitLayout.jsx';
-import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
-import { describeRange, getRangePresets } from '../../../domain/dateRanges.js';
+import { useFormatter } from '../../../contexts/LocaleContext.jsx';
+import { describeRange } from '../../../domain/dateRanges.js';
 import { useFilterVisibility } from '../../../hooks/useFilterVisibility.js';
 import { useHaptics } from '../../../hooks/useHaptics.js';
 import { useSplitLayout } from '../../../hooks/useSplitLayout.js';
@@ -17,6 +17,7 @@ import DonutChart from '../components/DonutChart.jsx';
 import RangeStepper from '../components/RangeStepper.jsx';
 import UnitRevenueList from '../components/UnitRevenueList.jsx';
 import { useRevenue } from '../hooks/useRevenue.js';
+import { useRevenueRange } from '../hooks/useRevenueRange.js';
 
 const PRESET_NAMES = ['thisMonth', 'lastMonth', 'thisYear'];
 const MIN_CHART_SIZE = 170;
@@ -34,7 +35,6 @@ function useChartSize(isFilterVisible) {
 }
 
 export default function RevenueScreen() {
-  const today = useToday();
   const formatter = useFormatter();
   const playHaptic = useHaptics();
   const isMotionReduced = useReducedMotion();
@@ -42,10 +42,7 @@ export default function RevenueScreen() {
   const chartSize = useChartSize(filter.isVisible);
   const listRef = useRef(null);
   const [selectedKey, setSelectedKey] = useState();
-
-  // Until the owner chooses a range, it follows the current month.
-  const currentMonthRange = useMemo(() => getRangePresets(today).thisMonth.range, [today]);
-  const [range = currentMonthRange, setRange] = useState();
+  const [range, setRange] = useRevenueRange();
   const revenue = useRevenue(range);
 
   function toggleSelection(key) {
