@@ -1,6 +1,6 @@
 import { assertValidFields, ErrorResponse } from './responses.js';
 
-export const PASSWORD_RESET_CODE = '123456';
+const PASSWORD_RESET_CODE = '123456';
 const MIN_PASSWORD_LENGTH = 8;
 
 function createSession(registry, account, status = 200) {
