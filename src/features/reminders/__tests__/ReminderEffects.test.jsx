@@ -47,6 +47,7 @@ test('signing out removes the reminders', async () => {
 test('an expired session keeps the reminders', async () => {
   server.revokeAllTokens();
 
+  server.writeRecords('unit', [unit]);
   await screen.findByText(/Please sign in again/);
 
   expect(scheduler.reminders).toHaveLength(1);
