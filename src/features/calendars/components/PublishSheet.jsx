@@ -19,20 +19,8 @@ export default function PublishSheet({ unitId, destination, url, onClose }) {
 
   const togglePublication = () => mutation.mutate({ unitId, destination });
 
-  const footer = (
-    <>
-      <Notice message={mutation.error?.message} />
-      <Button
-        label={url ? 'Stop sharing' : 'Create address'}
-        variant={url ? 'dangerText' : 'primary'}
-        isLoading={mutation.isPending}
-        onPress={url ? revokeDialog.open : togglePublication}
-      />
-    </>
-  );
-
   return (
-    <Sheet isVisible title={`Share with ${recipient}`} footer={footer} onClose={onClose}>
+    <Sheet isVisible title={`Share with ${recipient}`} onClose={onClose}>
       {url ? (
         <>
           <PublishedAddress url={url} />
@@ -48,6 +36,13 @@ export default function PublishSheet({ unitId, destination, url, onClose }) {
           only dates, never names or prices.
         </AppText>
       )}
+      <Notice message={mutation.error?.message} />
+      <Button
+        label={url ? 'Stop sharing' : 'Create address'}
+        variant={url ? 'dangerText' : 'primary'}
+        isLoading={mutation.isPending}
+        onPress={url ? revokeDialog.open : togglePublication}
+      />
       <ConfirmDialog
         isVisible={revokeDialog.isVisible}
         title="Stop sharing?"

@@ -54,19 +54,6 @@ export default function CalendarFeedEditScreen({ route: { params } }) {
       <ScrollContent
         footer={<Button label="Connect" isLoading={formState.isSubmitting} onPress={submitForm} />}
       >
-        <Section title="Where to find the address">
-          <View role="radiogroup" aria-label="Platform" style={styles.chips}>
-            {Object.keys(PLATFORMS).map((bookingSource) => (
-              <Chip
-                key={bookingSource}
-                label={BOOKING_SOURCE_LABELS[bookingSource]}
-                isSelected={bookingSource === selectedSource}
-                onPress={() => setSelectedSource(bookingSource)}
-              />
-            ))}
-          </View>
-          <StepList steps={PLATFORMS[selectedSource].exportSteps} />
-        </Section>
         <TextField
           control={control}
           name="url"
@@ -89,6 +76,19 @@ export default function CalendarFeedEditScreen({ route: { params } }) {
             />
           }
         />
+        <Section title="Where to find the address">
+          <View role="radiogroup" aria-label="Platform" style={styles.chips}>
+            {Object.keys(PLATFORMS).map((bookingSource) => (
+              <Chip
+                key={bookingSource}
+                label={BOOKING_SOURCE_LABELS[bookingSource]}
+                isSelected={bookingSource === selectedSource}
+                onPress={() => setSelectedSource(bookingSource)}
+              />
+            ))}
+          </View>
+          <StepList steps={PLATFORMS[selectedSource].exportSteps} />
+        </Section>
       </ScrollContent>
       <ConfirmDialog {...discardDialogProps} />
     </Screen>
