@@ -24,7 +24,6 @@ export default function DuplicateAction({ reservation, otherReservation }) {
       markDuplicate(apiClient, { reservationId: duplicate.id, originalId: original.id }),
     onError: ({ message }) => showToast({ type: 'error', message }),
     onSuccess: () => syncNow(),
-    gcTime: 0,
   });
 
   return (

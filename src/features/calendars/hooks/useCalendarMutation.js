@@ -9,6 +9,5 @@ export function useCalendarMutation(sendRequest) {
   return useMutation({
     mutationFn: (variables) => sendRequest(apiClient, variables),
     onSuccess: useReloadCalendars(),
-    gcTime: 0,
   });
 }

@@ -27,7 +27,6 @@ export function useUnitCalendars(unitId) {
     queryFn: ({ signal }) => fetchUnitCalendars(apiClient, { unitId, signal }),
     refetchInterval: getRefetchInterval,
     retry: false,
-    gcTime: 0,
   });
 
   if (isOnline && isSuccess) {
