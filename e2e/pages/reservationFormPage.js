@@ -41,10 +41,15 @@ export function createReservationFormPage(page) {
     summary: page.getByRole('group', { name: 'Summary' }),
     statement: page.getByRole('group', { name: 'Payments' }),
 
-    openNew: () => getButton(page, 'New reservation').click(),
+    async openNew() {
+      const { width, height } = page.viewportSize();
+      if (width > height) await getButton(page, 'Menu').click();
+      await getButton(page, 'New reservation').click();
+    },
 
-    /** Opens a stored reservation from any screen, as a tap on its reminder does. */
+    /** Opens a reservation of the first sync from any screen, as a tap on its reminder does. */
     async openById(reservationId) {
+      await page.getByTestId('timeline-dates').waitFor({ state: 'attached' });
       await page.evaluate(
         (id) => globalThis.stayline.services.scheduler.emitTap(id),
         reservationId,

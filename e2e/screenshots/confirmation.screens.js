@@ -28,6 +28,7 @@ test('property and confirmation', async ({ browser, openApp, server }) => {
   await setOffline(false);
 
   await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('heading', { name: 'Booking confirmation' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'confirmation');
 
   const popup = page.waitForEvent('popup');

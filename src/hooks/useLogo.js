@@ -34,7 +34,6 @@ export function useLogo() {
     enabled: logoId !== null,
     networkMode: 'offlineFirst',
     staleTime: Infinity,
-    gcTime: 0,
     retry: false,
   });
 

@@ -21,7 +21,6 @@ export function useShareConfirmation({ confirmation, logoDataUri, fileName }) {
 
   return useMutation({
     mutationFn: (format) => (format === 'pdf' ? sharePdf() : shareMessage()),
-    gcTime: 0,
     onError: (error) => crashReporter.captureError(error),
   });
 }

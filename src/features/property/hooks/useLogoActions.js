@@ -20,7 +20,6 @@ export function useLogoActions() {
   function createMutationOptions(mutationFn, successMessage) {
     return {
       mutationFn,
-      gcTime: 0,
       onMutate: () => setErrorMessage(null),
       onError: (error) => setErrorMessage(error.message),
       async onSuccess() {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPayment } from '../../../../test/builders.js';
 import { fillField, pressControl } from '../../../../test/renderApp.jsx';
@@ -138,6 +138,17 @@ describe('a payment', () => {
     await pressControl('Undo');
 
     await expectServerRecords(server, 'payment', [{ deletedAt: null }]);
+  });
+
+  test('that was typed is not dismissed without a question', async () => {
+    await renderEditForm();
+    await pressControl('Add payment');
+    await fillField('Amount', '100');
+
+    await userEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('100');
   });
 
   test('stays in its sheet when the storage write fails', async () => {

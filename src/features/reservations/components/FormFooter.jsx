@@ -11,6 +11,8 @@ import { useReservations } from '../../../hooks/useRecords.js';
 import { spacing } from '../../../styles/theme.js';
 import { useFormPrice } from '../hooks/useFormPrice.js';
 
+const MAX_LARGE_FIGURE_LENGTH = 12;
+
 function describePrice(price, formatter) {
   const nights = formatter.formatCount(price.nights, 'night');
   if (price.status === 'blocked') {
@@ -46,7 +48,12 @@ export default function FormFooter({ addsReservation, errorMessage, onSave }) {
       <Notice message={errorMessage} />
       <View style={styles.row}>
         <View accessible style={styles.total}>
-          <AppText variant="figure" color={color}>
+          <AppText
+            variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'title' : 'figure'}
+            color={color}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {figure}
           </AppText>
           {captions.map((caption) => (

@@ -6,6 +6,7 @@ import ChipField from './ChipField.jsx';
 import AmountField from '../../../components/AmountField.jsx';
 import Button from '../../../components/Button.jsx';
 import DateSheet from '../../../components/calendar/DateSheet.jsx';
+import ConfirmDialog from '../../../components/ConfirmDialog.jsx';
 import FieldRow from '../../../components/FieldRow.jsx';
 import Notice from '../../../components/Notice.jsx';
 import PickerField from '../../../components/PickerField.jsx';
@@ -46,17 +47,17 @@ export default function PaymentSheet({ paymentEditor }) {
   const { payments, editedPayment, savePayment, deletePayment, closePayment } = paymentEditor;
   const { crashReporter } = useServices();
   const { formatAmountInput } = useFormatter();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: toPaymentFormValues(editedPayment, formatAmountInput),
     resolver: zodResolver(paymentSchema),
   });
   const { field: refundField } = useController({ control, name: 'isRefund' });
   const commit = useMutation({
     mutationFn: (writePayment) => writePayment(),
-    gcTime: 0,
     onSuccess: closePayment,
     onError: (error) => crashReporter.captureError(error),
   });
+  const discardDialog = useDisclosure();
   const noun = refundField.value ? 'refund' : 'payment';
   const isNew = !payments.some(({ id }) => id === editedPayment.id);
 
@@ -77,7 +78,7 @@ export default function PaymentSheet({ paymentEditor }) {
     <Sheet
       isVisible
       title={`${isNew ? 'New' : 'Edit'} ${noun}`}
-      onClose={closePayment}
+      onClose={formState.isDirty ? discardDialog.open : closePayment}
       footer={
         <>
           {commit.isError && <Notice message={STORAGE_FAILURE_MESSAGE} />}
@@ -110,6 +111,15 @@ export default function PaymentSheet({ paymentEditor }) {
           onPress={() => commit.mutate(deleteWithUndo)}
         />
       )}
+      <ConfirmDialog
+        isVisible={discardDialog.isVisible}
+        title={`Leave without saving the ${noun}?`}
+        message="What you entered will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={closePayment}
+        onClose={discardDialog.close}
+      />
     </Sheet>
   );
 }

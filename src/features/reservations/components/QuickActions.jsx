@@ -16,7 +16,7 @@ function ActionTile({ icon, label, ...touchableProps }) {
   return (
     <Touchable style={styles.tile} {...touchableProps}>
       <Icon name={icon} size={20} color="onTint" />
-      <AppText variant="smallLabel" color="onTint">
+      <AppText variant="smallLabel" color="onTint" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
     </Touchable>
@@ -85,15 +85,13 @@ export default function QuickActions({ actions, onAddPayment }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+    row: { flexDirection: 'row', gap: spacing.xs },
     tile: {
-      flexGrow: 1,
-      minWidth: sizes.control + spacing.md,
+      flex: 1,
       alignItems: 'center',
       gap: 2,
-      paddingHorizontal: spacing.xs,
       paddingVertical: spacing.sm,
       borderRadius: radii.control,
       backgroundColor: colors.tint,

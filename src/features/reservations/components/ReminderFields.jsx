@@ -5,7 +5,10 @@ import NoticeButton from '../../../components/NoticeButton.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import SwitchRow from '../../../components/SwitchRow.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';
+import { REMINDER_KINDS } from '../../../domain/reminders.js';
 import { useNotificationPermission } from '../hooks/useNotificationPermission.js';
+
+const TITLES_BY_KIND = { checkIn: 'Remind on check-in', checkOut: 'Remind on check-out' };
 
 function ReminderSwitch({ name, title, hour, onEnable }) {
   const { field } = useController({ name });
@@ -33,18 +36,15 @@ export default function ReminderFields() {
   return (
     <>
       <RowGroup>
-        <ReminderSwitch
-          name="notifyCheckIn"
-          title="Remind on check-in"
-          hour={14}
-          onEnable={requestPermission}
-        />
-        <ReminderSwitch
-          name="notifyCheckOut"
-          title="Remind on check-out"
-          hour={12}
-          onEnable={requestPermission}
-        />
+        {REMINDER_KINDS.map(({ kind, flag, hour }) => (
+          <ReminderSwitch
+            key={kind}
+            name={flag}
+            title={TITLES_BY_KIND[kind]}
+            hour={hour}
+            onEnable={requestPermission}
+          />
+        ))}
       </RowGroup>
       {isDenied && (
         <Notice tone="warning" message="Notifications are off in system settings">

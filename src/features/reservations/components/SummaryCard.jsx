@@ -61,13 +61,14 @@ export default function SummaryCard({ paymentEditor, actions }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    padding: spacing.xs,
   },
   badges: { flexDirection: 'row', gap: spacing.xs },
 });

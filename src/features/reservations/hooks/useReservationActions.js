@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useFindOverlap } from './useFindOverlap.js';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { useFormExit } from '../../../hooks/useFormExit.js';
 import { useHaptics } from '../../../hooks/useHaptics.js';
 import { useRecordActions } from '../../../hooks/useRecordActions.js';
+import { useRecordReader } from '../../../hooks/useRecords.js';
 import { useRestoreReservation } from '../../../hooks/useRestoreReservation.js';
 import { showStorageFailure, showToast } from '../../../utils/toasts.js';
+import { findFormOverlap } from '../formOverlap.js';
 import { toFormValues } from '../formValues.js';
 
 function getRecordNoun({ status }) {
@@ -23,7 +24,7 @@ export function useReservationActions({ target, form, unsavedPayments, onInvalid
   const { formatAmountInput } = useFormatter();
   const recordActions = useRecordActions();
   const restoreReservation = useRestoreReservation();
-  const findOverlap = useFindOverlap(target);
+  const readRecords = useRecordReader();
   const playHaptic = useHaptics();
   const { commitAndClose, commitErrorMessage, discardDialogProps } = useFormExit(
     form.formState.isDirty || unsavedPayments.length > 0,
@@ -37,9 +38,8 @@ export function useReservationActions({ target, form, unsavedPayments, onInvalid
   function submitForm(onValid, overrides) {
     function handleValidValues(values) {
       const fields = { ...values, ...overrides };
-      return findOverlap(fields)?.preventsSave
-        ? reportInvalidFields(['checkOut'])
-        : onValid(fields);
+      const overlap = findFormOverlap(fields, target, readRecords().reservationsByUnitId);
+      return overlap?.preventsSave ? reportInvalidFields(['checkOut']) : onValid(fields);
     }
     return form.handleSubmit(handleValidValues, (errors) =>
       reportInvalidFields(Object.keys(errors)),
