@@ -16,8 +16,9 @@ from reservations.selectors import list_reservations
 from reservations.services import check_reservation_limit, clear_ended_conflicts
 from sync.models import SyncedRecord
 from sync.writer import RecordWriter
+from units.errors import UnitNotFoundError
 from units.models import Unit
-from units.selectors import get_unit, list_units
+from units.selectors import list_units
 from units.services import save_unit
 
 
@@ -88,8 +89,10 @@ def _create_unit(writer: RecordWriter, fields: dict[str, Any]) -> UUID:
 def _list_comparable_reservations(owner_id: UUID, rows: Sequence[ImportRow]) -> list[Reservation]:
     """Return the reservations in the units and period of `rows`; raise for an unknown unit."""
     unit_ids = {row.reservation.unit_id for row in rows}
+    if list_units(owner_id).filter(id__in=unit_ids).count() < len(unit_ids):
+        raise UnitNotFoundError
     reservations = list_reservations(owner_id).filter(
-        unit__in=[get_unit(owner_id, unit_id) for unit_id in unit_ids],
+        unit_id__in=unit_ids,
         check_in__lt=max(row.reservation.check_out for row in rows),
         check_out__gt=min(row.reservation.check_in for row in rows),
     )

@@ -77,7 +77,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     tile: {
       minHeight: sizes.control,
       flexGrow: 1,
-      flexBasis: '40%',
+      flexBasis: 136,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignContent: 'center',

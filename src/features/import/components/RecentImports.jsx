@@ -21,7 +21,6 @@ export default function RecentImports() {
   const query = useQuery({
     queryKey: ['imports'],
     queryFn: ({ signal }) => fetchRecentImports(apiClient, signal),
-    gcTime: 0,
     retry: false,
   });
   const reloadBatches = () => query.refetch();

@@ -15,7 +15,6 @@ export default function UndoImportButton({ batch, onUndone, ...buttonProps }) {
   const { formatCount } = useFormatter();
   const dialog = useDisclosure();
   const undo = useMutation({
-    gcTime: 0,
     mutationFn: () => deleteImport(apiClient, batch.id),
     onSuccess: async () => {
       await syncNow();

@@ -26,7 +26,6 @@ export function useFilePreview() {
   const [accepted, setAccepted] = useState(null);
   const [uploadRatio, setUploadRatio] = useState(0);
   const mutation = useMutation({
-    gcTime: 0,
     mutationFn: ({ file, options }) => {
       if (file.size > MAX_FILE_SIZE) {
         throw new RangeError('This file is larger than 10 MB. Split it and import each part.');

@@ -22,7 +22,6 @@ export function useImportRun() {
   }
 
   const mutation = useMutation({
-    gcTime: 0,
     mutationFn: async (request) => {
       setProgress({ stageIndex: 0, uploadRatio: 0 });
       // The rows can refer to units that are still in the outbox.
