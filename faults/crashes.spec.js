@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { expectConvergence, GUEST_NAME } from './support/devices.js';
 import { test } from './support/fixtures.js';
 import { pauseWrites } from './support/pauseWrites.js';
+import { LOG_PATH } from '../e2e/support/processes.js';
 
 /** Stores 20 reservations, then calls `injectFault` in the middle of the first of 20 more writes. */
 async function interruptWrite({ environment, owner, devices }, injectFault) {
@@ -60,7 +61,7 @@ test('the log of an outage has no token, email address or guest data', async ({
   );
   await Promise.allSettled([owner.saveUnit()]);
 
-  const log = await readFile('test-results/server.log', 'utf8');
+  const log = await readFile(LOG_PATH, 'utf8');
 
   expect(log).toContain('Database or task broker is unreachable');
   // All tokens start with the same header.

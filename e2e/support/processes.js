@@ -7,7 +7,7 @@ import path from 'node:path';
 import { waitForPort } from '../../dev/server/ports.js';
 import { spawnPython } from '../../dev/server/python.js';
 
-const LOG_PATH = path.resolve('test-results/server.log');
+export const LOG_PATH = path.resolve('test-results/server.log');
 
 export async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');

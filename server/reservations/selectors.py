@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
@@ -19,7 +20,9 @@ def get_reservation(owner_id: UUID, reservation_id: UUID) -> Reservation:
         raise ReservationNotFoundError from None
 
 
-def list_overlapping_reservations(reservation: Reservation) -> QuerySet[Reservation]:
+def list_overlapping_reservations(
+    reservation: Reservation, ignored_ids: Collection[UUID] = ()
+) -> QuerySet[Reservation]:
     """Return the other reservations that hold a night of `reservation`, by check-in."""
     return (
         Reservation.objects.filter(
@@ -30,6 +33,6 @@ def list_overlapping_reservations(reservation: Reservation) -> QuerySet[Reservat
             check_in__lt=reservation.check_out,
             check_out__gt=reservation.check_in,
         )
-        .exclude(id=reservation.id)
+        .exclude(id__in=[reservation.id, *ignored_ids])
         .order_by("check_in")
     )

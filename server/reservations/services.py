@@ -91,6 +91,6 @@ def _get_held_nights(reservation: Reservation) -> tuple[UUID, date, date] | None
 def _check_overlap(reservation: Reservation, ignored_ids: Collection[UUID] = ()) -> None:
     if not reservation.holds_nights:
         return
-    overlapping = list_overlapping_reservations(reservation).exclude(id__in=ignored_ids).first()
+    overlapping = list_overlapping_reservations(reservation, ignored_ids).first()
     if overlapping:
         raise ReservationOverlapError(overlapping)

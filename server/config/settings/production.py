@@ -9,6 +9,8 @@ DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 5,
+    # With the default of 300 s, the pool's backoff prolongs an outage by up to two minutes.
+    "reconnect_timeout": 5,
 }
 
 CACHES = {
