@@ -37,6 +37,6 @@ test('Schemathesis finds no 500 and no response outside the schema', async ({ pr
   const [exitCode] = await once(spawnPython(args, { environment, stdio: 'inherit' }), 'exit');
 
   expect(exitCode).toBe(0);
-  const storedReservations = await owner.listRecords('reservations');
-  expect(storedReservations.length, 'generated bodies reach the database').toBeGreaterThan(1);
+  const { reservations } = await owner.request('GET', '/sync');
+  expect(reservations.length, 'generated bodies reach the database').toBeGreaterThan(1);
 });

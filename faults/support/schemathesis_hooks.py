@@ -8,7 +8,7 @@ day_indexes = count()
 
 
 @schemathesis.hook
-def map_case(context: schemathesis.HookContext, case: schemathesis.Case) -> schemathesis.Case:
+def before_call(context: schemathesis.HookContext, case: schemathesis.Case, kwargs: dict) -> None:
     """Give schema-valid bodies stored ids and free nights, so that they reach the database."""
     if isinstance(case.body, dict) and case.meta.generation.mode.is_positive:
         check_in = date(2032, 1, 1) + timedelta(days=next(day_indexes))
@@ -20,4 +20,3 @@ def map_case(context: schemathesis.HookContext, case: schemathesis.Case) -> sche
             "paymentDate": check_in.isoformat(),
         }
         case.body = {name: valid_values.get(name, value) for name, value in case.body.items()}
-    return case

@@ -11,6 +11,7 @@ from rest_framework import serializers
 
 from accounts.models import Owner
 from owner_settings.serializers import SettingsSerializer
+from sync.models import SyncedRecord
 from sync.pull_serializers import LIST_SERIALIZERS
 from sync.serializers import RecordSerializer
 
@@ -20,10 +21,11 @@ IS_CHANGED = "owner_id = %(owner_id)s AND synced_at > %(since)s"
 @cache
 def build_pull_query() -> str:
     """The statement takes `owner_id`, `since`, `page_size` and `server_time` as parameters."""
-    changes = " UNION ALL ".join(
-        _build_changes_query(serializer)
-        for serializer in (*LIST_SERIALIZERS.values(), SettingsSerializer)
-    )
+    serializer_classes: list[type[RecordSerializer]] = [
+        *LIST_SERIALIZERS.values(),
+        SettingsSerializer,
+    ]
+    changes = " UNION ALL ".join(map(_build_changes_query, serializer_classes))
     lists = ", ".join(
         f'ARRAY({_build_records_query(serializer)}) AS "{key}"'
         for key, serializer in LIST_SERIALIZERS.items()
@@ -50,7 +52,7 @@ def build_pull_query() -> str:
 
 
 def _build_changes_query(serializer_class: type[RecordSerializer]) -> str:
-    table = serializer_class.Meta.model._meta.db_table
+    table = _get_table_name(serializer_class)
     return f"(SELECT synced_at FROM {table} WHERE {IS_CHANGED} ORDER BY 1 LIMIT %(page_size)s)"
 
 
@@ -62,11 +64,16 @@ def _build_records_query(serializer_class: type[RecordSerializer]) -> str:
     )
     return f"""
         SELECT record FROM (
-            SELECT {columns} FROM {serializer_class.Meta.model._meta.db_table}
+            SELECT {columns} FROM {_get_table_name(serializer_class)}
             WHERE {IS_CHANGED} AND synced_at <= page.end_cursor
             ORDER BY synced_at
         ) AS record
     """
+
+
+def _get_table_name(serializer_class: type[RecordSerializer]) -> str:
+    model: type[SyncedRecord] = serializer_class.Meta.model
+    return model._meta.db_table
 
 
 def _build_field_expression(field: serializers.Field[Any, Any, Any, Any]) -> str:

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -14,7 +15,7 @@ INITIAL_CURSOR = datetime.min.replace(tzinfo=UTC)
 
 def get_pull_page(owner_id: UUID, since: datetime = INITIAL_CURSOR) -> str:
     """Return the JSON body with the first `SYNC_PAGE_SIZE` records written after `since`."""
-    parameters = {
+    parameters: dict[str, Any] = {
         "owner_id": owner_id,
         "since": since,
         "page_size": settings.SYNC_PAGE_SIZE,
