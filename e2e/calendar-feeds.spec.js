@@ -10,6 +10,8 @@ import {
 } from './support/feedServer.js';
 import { test as baseTest, expect, getDateFromToday } from './support/fixtures.js';
 import { listMail, waitForMail } from './support/mail.js';
+import { startBeat } from './support/processes.js';
+import { runPython } from '../dev/server/python.js';
 
 const test = baseTest.extend({
   feedServer: provideFeedServer,
@@ -59,6 +61,22 @@ test('changes on the feed server reach an open timeline', async ({
   await refreshFeed(owner, storedFeed);
   await refreshFeed(owner, storedFeed);
   await expect(bar).toBeHidden();
+});
+
+test('the periodic task polls a feed that is due', async ({ server, owner, unit, feedServer }) => {
+  const { environment } = server;
+  const feed = feedServer.addFeed({ body: buildCalendar([]) });
+  await connectFeed(owner, unit, feed);
+  feed.body = buildCalendar([{ days: [2, 4] }]);
+  const command = 'CalendarFeed.objects.update(next_poll_at="2000-01-01T00:00Z")';
+  await runPython(['manage.py', 'shell', '--command', command], { environment });
+
+  const beat = await startBeat(environment, test.info().outputPath('schedule'));
+
+  await expect
+    .poll(() => owner.listRecords('reservations'), { timeout: 60_000 })
+    .toMatchObject([{ nights: 2 }])
+    .finally(() => beat.stop());
 });
 
 test('a name and price entered offline survive a change of dates', async ({

@@ -27,7 +27,7 @@ export function buildCalendar(events, productId = PRODUCT_IDS.airbnb) {
 }
 
 /** Playwright fixture: a fake of the platforms' feed servers, on loopback. */
-export async function provideFeedServer({}, provide) {
+export async function provideFeedServer({ owner }, provide) {
   const feedsByPath = new Map();
   const server = createServer((request, response) => {
     const feed = feedsByPath.get(request.url) ?? { status: 404, requestCount: 0 };
@@ -46,6 +46,10 @@ export async function provideFeedServer({}, provide) {
     },
   });
 
+  // A remaining feed would be polled later, when the port may belong to another process.
+  for (const { id } of await owner.listRecords('calendarFeeds')) {
+    await owner.request('DELETE', `/calendar-feeds/${id}`);
+  }
   server.close().closeAllConnections();
 }
 

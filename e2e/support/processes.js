@@ -65,3 +65,9 @@ export function startWorker(environment) {
   ];
   return startProcess((stdio) => spawnPython(args, { environment, stdio }));
 }
+
+/** `schedulePath` is the file in which Celery beat keeps the time of each task's last run. */
+export function startBeat(environment, schedulePath) {
+  const args = ['-m', 'celery', '--app', 'config', 'beat', '--schedule', schedulePath];
+  return startProcess((stdio) => spawnPython(args, { environment, stdio }));
+}
