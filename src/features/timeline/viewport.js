@@ -11,10 +11,18 @@ import {
   OVERSCAN,
 } from './windowing.js';
 
+const SCROLL_IDLE_MS = 120;
+
 /**
- * Tracks the grid's two scroll views outside React. It keeps `range`, `focusDate`, `isJumping`,
- * `isAtTop`, `firstCellX` (the cell edge nearest to the left edge of the viewport), `mountedRange`
- * and `mountedRows` of `store` current. Each keeps its identity while unchanged.
+ * Tracks the grid's two scroll views outside React, and keeps these fields of `store` current. Each
+ * keeps its identity while unchanged.
+ * - `range`: all dates of the grid.
+ * - `mountedRange`, `mountedRows`: the dates and rows that have views.
+ * - `focusDate`: the date whose month the toolbar names.
+ * - `firstCellX`: the cell edge nearest to the left edge of the viewport.
+ * - `idleCellX`: the `firstCellX` at which scrolling last stopped.
+ * - `isJumping`: whether the app, rather than the owner, scrolled last.
+ * - `isAtTop`: whether the first row is at the top.
  */
 export function createViewport(store, { periodRange: initialRange, date: initialDate, size }) {
   const scrollViews = { x: null, y: null };
@@ -26,9 +34,11 @@ export function createViewport(store, { periodRange: initialRange, date: initial
   let overscan = NO_OVERSCAN;
   /** The target of the last programmatic scroll, until the owner scrolls. */
   let jumpX = null;
+  let idleTimeoutId = null;
 
   const getRange = () => store.getState().range;
   const getTargetX = () => jumpX ?? offset.x;
+  const getFirstCellX = () => Math.round(getTargetX() / DAY_WIDTH) * DAY_WIDTH;
   const clampX = (x, range) => clamp(x, 0, getRangeWidth(range) - viewportSize.width);
   const clampY = (y) => clamp(y, 0, contentHeight - viewportSize.height);
 
@@ -38,7 +48,7 @@ export function createViewport(store, { periodRange: initialRange, date: initial
       ...state,
       isJumping: jumpX !== null,
       isAtTop: offset.y < 1,
-      firstCellX: Math.round(getTargetX() / DAY_WIDTH) * DAY_WIDTH,
+      firstCellX: getFirstCellX(),
       mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan.x, state.range),
       mountedRows: getMountedRows(offset.y, viewportSize.height, overscan.y),
     };
@@ -57,7 +67,7 @@ export function createViewport(store, { periodRange: initialRange, date: initial
   function jumpTo(x, range, focusDate) {
     const isSameRange = replaceEqualDeep(getRange(), range) === getRange();
     jumpX = clampX(x, range);
-    publishState({ range, focusDate });
+    publishState({ range, focusDate, idleCellX: getFirstCellX() });
     if (isSameRange) {
       scrollToJumpTarget();
     }
@@ -142,6 +152,11 @@ export function createViewport(store, { periodRange: initialRange, date: initial
         jumpX = null;
       }
       offset.x = x;
+      clearTimeout(idleTimeoutId);
+      idleTimeoutId = setTimeout(
+        () => publishState({ idleCellX: getFirstCellX() }),
+        SCROLL_IDLE_MS,
+      );
       publishState(
         jumpX === null && { focusDate: getFocusDate(x, viewportSize.width, getRange()) },
       );

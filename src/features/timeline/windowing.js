@@ -4,11 +4,8 @@ import { DAY_WIDTH, getDateAt, getRangeWidth, ROW_HEIGHT } from './geometry.js';
 /** Distance from the left edge of the viewport to the cell of the focus date. */
 export const FOCUS_X = 2 * DAY_WIDTH;
 /** How far beyond each edge of the viewport views stay mounted. */
-export const OVERSCAN = { x: 10 * DAY_WIDTH, y: 4 * ROW_HEIGHT };
+export const OVERSCAN = { x: 7 * DAY_WIDTH, y: 3 * ROW_HEIGHT };
 export const NO_OVERSCAN = { x: 0, y: 0 };
-
-/** Views mount a tile at a time; small tiles keep each of those renders short. */
-const TILE_WIDTH = 2 * DAY_WIDTH;
 
 /**
  * Returns the date that determines the month in the toolbar. Near either end of `range` its cell
@@ -21,11 +18,12 @@ export function getFocusDate(offsetX, viewportWidth, range) {
   return getDateAt(offsetX + focusX + DAY_WIDTH / 2, range);
 }
 
+/** Advances one date at a time, which keeps each render during a scroll short. */
 export function getMountedRange(offsetX, viewportWidth, overscanX, range) {
-  const tileX = Math.floor(offsetX / TILE_WIDTH) * TILE_WIDTH;
+  const cellX = Math.floor(offsetX / DAY_WIDTH) * DAY_WIDTH;
   return {
-    start: getDateAt(tileX - overscanX, range),
-    end: getDateAt(tileX + TILE_WIDTH + viewportWidth + overscanX, range),
+    start: getDateAt(cellX - overscanX, range),
+    end: getDateAt(cellX + DAY_WIDTH + viewportWidth + overscanX, range),
   };
 }
 

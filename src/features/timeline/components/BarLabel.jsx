@@ -7,7 +7,7 @@ import { DAY_WIDTH } from '../geometry.js';
 import { getInitials } from '../labels.js';
 
 const START_MARGIN = 10;
-const END_MARGIN = 6;
+export const END_MARGIN = 6;
 
 /** The title of a bar of which `width` points are visible; one night has room only for initials. */
 export default function BarLabel({ reservation, hasConflict, width }) {

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import DayColumn from './DayColumn.jsx';
-import GridText from './GridText.jsx';
+import AppText from '../../../components/AppText.jsx';
 import { useToday } from '../../../contexts/LocaleContext.jsx';
 import { useStyles } from '../../../contexts/ThemeContext.jsx';
 import { SHORT_WEEKDAY_NAMES } from '../../../domain/dateFormatter.js';
@@ -10,19 +10,27 @@ import { getWeekday, splitDate } from '../../../domain/dates.js';
 import { HEADER_HEIGHT, listDates } from '../geometry.js';
 
 const DAY_CIRCLE_SIZE = 27;
+/** The largest scale at which both lines fit the header. */
+const MAX_FONT_SCALE = 1.15;
 
 const DayHeader = memo(function DayHeader({ date, range, isToday }) {
   const styles = useStyles(createStyles);
+  const day = (
+    <AppText
+      variant="label"
+      color={isToday ? 'onPrimary' : 'text'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.day}
+    >
+      {splitDate(date).day}
+    </AppText>
+  );
   return (
     <DayColumn testID={`day-${date}`} date={date} range={range} height={HEADER_HEIGHT}>
-      <GridText variant="smallCaption" color="secondary">
+      <AppText variant="smallCaption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {SHORT_WEEKDAY_NAMES[getWeekday(date)]}
-      </GridText>
-      <View style={[styles.circle, isToday && styles.todayCircle]}>
-        <GridText variant="label" color={isToday ? 'onPrimary' : 'text'} style={styles.day}>
-          {splitDate(date).day}
-        </GridText>
-      </View>
+      </AppText>
+      {isToday ? <View style={styles.todayCircle}>{day}</View> : day}
     </DayColumn>
   );
 });
@@ -37,12 +45,11 @@ export default function DayHeaders({ range, mountedRange }) {
 
 const createStyles = ({ colors, radii }) =>
   StyleSheet.create({
-    circle: {
-      width: DAY_CIRCLE_SIZE,
-      height: DAY_CIRCLE_SIZE,
+    todayCircle: {
+      minWidth: DAY_CIRCLE_SIZE,
       alignItems: 'center',
-      justifyContent: 'center',
+      borderRadius: radii.pill,
+      backgroundColor: colors.todayFill,
     },
-    todayCircle: { borderRadius: radii.pill, backgroundColor: colors.todayFill },
-    day: { fontSize: 14 },
+    day: { fontSize: 14, lineHeight: DAY_CIRCLE_SIZE },
   });

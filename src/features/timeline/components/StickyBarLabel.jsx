@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { Animated } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
-import BarLabel from './BarLabel.jsx';
+import BarLabel, { END_MARGIN } from './BarLabel.jsx';
 import { clamp, DAY_WIDTH } from '../geometry.js';
 import { useTimeline, useTimelineState } from '../TimelineContext.jsx';
 
@@ -14,26 +14,36 @@ function StickyView({ left, width, children }) {
       outputRange: [0, maxTranslation],
       extrapolate: 'clamp',
     });
-    return { transform: [{ translateX }] };
+    return { width, transform: [{ translateX }] };
   }, [scrollX, left, width]);
-  return <Animated.View style={style}>{children}</Animated.View>;
+  return (
+    <View style={styles.clip}>
+      <Animated.View style={style}>{children}</Animated.View>
+    </View>
+  );
 }
 
 /**
  * Keeps the label of the cells at `left` in view while their start is scrolled off. Only bars at
- * the left edge of the viewport are animated, so that a scroll frame updates few views.
+ * the left edge of the viewport are animated, and a label narrows only once scrolling has stopped.
  */
 export default function StickyBarLabel({ left, width, ...labelProps }) {
-  const visibleWidth = useTimelineState(({ firstCellX }) => {
-    const isAtEdge = width > DAY_WIDTH && firstCellX >= left && firstCellX <= left + width;
-    return isAtEdge ? clamp(left + width - firstCellX, DAY_WIDTH, width) : null;
+  const stickyWidth = useTimelineState(({ firstCellX, idleCellX }) => {
+    if (width === DAY_WIDTH || firstCellX < left || firstCellX > left + width) {
+      return null;
+    }
+    return firstCellX < idleCellX ? width : clamp(left + width - idleCellX, DAY_WIDTH, width);
   });
-  if (visibleWidth === null) {
+  if (stickyWidth === null) {
     return <BarLabel width={width} {...labelProps} />;
   }
   return (
     <StickyView left={left} width={width}>
-      <BarLabel width={visibleWidth} {...labelProps} />
+      <BarLabel width={stickyWidth} {...labelProps} />
     </StickyView>
   );
 }
+
+const styles = StyleSheet.create({
+  clip: { marginRight: END_MARGIN, overflow: 'hidden' },
+});
