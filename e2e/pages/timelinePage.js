@@ -4,6 +4,7 @@ import { pressCalendarDate } from './reservationFormPage.js';
 import { addDays, countNights } from '../../src/domain/dates.js';
 import { DAY_WIDTH } from '../../src/features/timeline/geometry.js';
 
+export const BAR_SELECTOR = '[data-testid="timeline-dates"] [role="button"]';
 const DAY_ID_PREFIX = 'day-';
 const BAR_END_INSET = 5;
 
