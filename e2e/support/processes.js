@@ -58,9 +58,9 @@ export function startApi(port, environment) {
 }
 
 /** Resolves before the worker is ready; tasks wait in Redis until then. */
-export function startWorker(environment) {
+export function startWorker(environment, concurrency = 2) {
   const args = [
-    ...['-m', 'celery', '--app', 'config', 'worker', '--concurrency', '2'],
+    ...['-m', 'celery', '--app', 'config', 'worker', '--concurrency', String(concurrency)],
     ...['--without-gossip', '--without-mingle'],
   ];
   return startProcess((stdio) => spawnPython(args, { environment, stdio }));

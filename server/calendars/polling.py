@@ -33,19 +33,19 @@ ConflictCallback = Callable[[list[Reservation]], None]
 logger = logging.getLogger(__name__)
 
 
-def poll_due_feeds(worker_name: str, on_conflicts: ConflictCallback) -> None:
-    """Poll until no feed is due. Return at once if the worker is polling already.
+def poll_due_feeds(loop_name: str, on_conflicts: ConflictCallback) -> bool:
+    """Poll until no feed is due. Return False at once if the loop `loop_name` is running already.
 
-    The running loop claims feeds as they become due, so polling occupies one slot of a worker
-    however many feeds hang.
+    A running loop claims feeds as they become due, so a hanging feed delays no other.
     """
     deadline = timezone.now() + MAX_LOOP_DURATION
     # Checked again after unlocking, for a feed whose own task found the lock taken.
     while timezone.now() < deadline and list_due_feeds().exists():
-        with _try_advisory_lock(f"calendars.polling:{worker_name}") as is_locked:
+        with _try_advisory_lock(f"calendars.polling:{loop_name}") as is_locked:
             if not is_locked:
-                return
+                return False
             _run_poll_loop(deadline, on_conflicts)
+    return True
 
 
 def _run_poll_loop(deadline: datetime, on_conflicts: ConflictCallback) -> None:

@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import pytest
+from celery import current_app
 from django.db import connections
 from django.utils import timezone
 
@@ -143,8 +144,11 @@ def test_refresh_requested_during_a_poll_stays_pending(api_client, feed):
 
 
 @pytest.mark.django_db(transaction=True)
-@pytest.mark.parametrize(("worker_name", "expected_request_count"), [("first", 1), ("second", 2)])
-def test_each_worker_runs_one_poll_loop(feed, feed_server, worker_name, expected_request_count):
+@pytest.mark.parametrize(("concurrency", "expected_request_count"), [(2, 1), (3, 2)])
+def test_polling_leaves_one_process_free(
+    feed, feed_server, monkeypatch, concurrency, expected_request_count
+):
+    monkeypatch.setitem(current_app.conf, "worker_concurrency", concurrency)
     feed_server.set_response(build_calendar(build_event_lines()))
     ReservationFactory(unit=feed.unit)
     request_counts = []
@@ -152,10 +156,12 @@ def test_each_worker_runs_one_poll_loop(feed, feed_server, worker_name, expected
     def run_concurrent_task(_):
         CalendarFeed.objects.update(next_poll_at=timezone.now())
         with ThreadPoolExecutor(1) as executor:
-            executor.submit(polling.poll_due_feeds, worker_name, lambda _: None).result()
+            executor.submit(poll_due_feeds.delay).result()
             executor.submit(connections.close_all)
         request_counts.append(len(feed_server.request_headers))
 
-    polling.poll_due_feeds("first", run_concurrent_task)
+    monkeypatch.setattr("calendars.conflicts.send_conflict_mail", run_concurrent_task)
+
+    poll_due_feeds.delay()
 
     assert request_counts == [expected_request_count]
