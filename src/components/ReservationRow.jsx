@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.jsx';
-import Badge from './Badge.jsx';
-import Card from './Card.jsx';
+import ReservationCard from './ReservationCard.jsx';
 import Touchable from './Touchable.jsx';
 import { useFormatter, useToday } from '../contexts/LocaleContext.jsx';
 import { useStyles } from '../contexts/ThemeContext.jsx';
@@ -39,62 +38,46 @@ export default function ReservationRow({ reservation, note, onPress }) {
 
   return (
     <Touchable aria-label={label} onPress={() => onPress(reservation)}>
-      <Card style={styles.card}>
-        <View style={[styles.colorBar, unit && { backgroundColor: unit.color }]} />
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <View style={styles.titleGroup}>
-              <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
-                {title}
-              </AppText>
-              {badge && badge.label !== title && <Badge {...badge} />}
-            </View>
-            <AppText
-              variant={isPriceMissing(reservation) ? 'label' : 'amount'}
-              color={isPriceMissing(reservation) ? 'warning' : 'text'}
-              style={reservation.status === 'cancelled' && styles.cancelledPrice}
-            >
-              {price}
-            </AppText>
-          </View>
-          <View style={styles.line}>
-            <AppText variant="caption" color="secondary" style={styles.detail}>
-              {unitName} · {formatter.formatDateRange(checkIn, checkOut)}
-            </AppText>
-            <AppText variant="caption" color="secondary">
-              {nights}
-            </AppText>
-          </View>
-          {Boolean(note || balance) && (
-            <View style={styles.line}>
-              <AppText variant="caption" color="secondary" numberOfLines={2} style={styles.detail}>
-                {note}
-              </AppText>
-              <AppText variant="label" color="warning">
-                {balance}
-              </AppText>
-            </View>
-          )}
+      <ReservationCard
+        unit={unit}
+        title={title}
+        badge={badge}
+        trailing={
+          <AppText
+            variant={isPriceMissing(reservation) ? 'label' : 'amount'}
+            color={isPriceMissing(reservation) ? 'warning' : 'text'}
+            style={reservation.status === 'cancelled' && styles.cancelledPrice}
+          >
+            {price}
+          </AppText>
+        }
+      >
+        <View style={styles.line}>
+          <AppText variant="caption" color="secondary" style={styles.detail}>
+            {unitName} · {formatter.formatDateRange(checkIn, checkOut)}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {nights}
+          </AppText>
         </View>
-      </Card>
+        {Boolean(note || balance) && (
+          <View style={styles.line}>
+            <AppText variant="caption" color="secondary" numberOfLines={2} style={styles.detail}>
+              {note}
+            </AppText>
+            <AppText variant="label" color="warning">
+              {balance}
+            </AppText>
+          </View>
+        )}
+      </ReservationCard>
     </Touchable>
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
-    colorBar: { width: 4, borderRadius: radii.pill, backgroundColor: colors.controlTrack },
-    lines: { flex: 1, gap: 2 },
-    line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-    titleGroup: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: spacing.sm,
-    },
-    title: { flexShrink: 1 },
+    line: { flexDirection: 'row', gap: spacing.sm },
     detail: { flex: 1 },
     cancelledPrice: { color: colors.secondary, textDecorationLine: 'line-through' },
   });
