@@ -2,7 +2,7 @@ import { writeXlsx } from './xlsxWriter.js';
 import { calculateBalanceCents, sumPayments } from '../../domain/payments.js';
 import { BOOKING_SOURCE_LABELS, STATUS_LABELS } from '../../domain/reservations.js';
 
-/** `field` is a key of the result of `buildRowFields`. The spreadsheet import reads `header`. */
+/** `field` is a key of a reservation or of `buildDerivedFields`. The import reads `header`. */
 export const EXPORT_COLUMNS = [
   { header: 'Unit', field: 'unitName', type: 'text', width: 22 },
   { header: 'Guest', field: 'guestName', type: 'text', width: 26 },
@@ -23,12 +23,11 @@ export const EXPORT_COLUMNS = [
   { header: 'Email', field: 'guestEmail', type: 'text', width: 32 },
 ];
 
-function buildRowFields(reservation, unitsById, paymentsByReservationId) {
+function buildDerivedFields(reservation, unitsById, paymentsByReservationId) {
   const payments = paymentsByReservationId.get(reservation.id);
   // For an owner who records no payments, a balance would show every guest as owing.
   const recordsPayments = paymentsByReservationId.size > 0;
   return {
-    ...reservation,
     unitName: unitsById.get(reservation.unitId)?.name ?? null,
     statusLabel: STATUS_LABELS[reservation.status],
     paidCents: recordsPayments ? sumPayments(payments) : null,
@@ -40,8 +39,8 @@ function buildRowFields(reservation, unitsById, paymentsByReservationId) {
 /** Resolves with the bytes of an .xlsx file that has one row for each of `reservations`. */
 export function buildReservationWorkbook({ reservations, unitsById, paymentsByReservationId }) {
   const rows = reservations.map((reservation) => {
-    const fields = buildRowFields(reservation, unitsById, paymentsByReservationId);
-    return EXPORT_COLUMNS.map((column) => fields[column.field]);
+    const derivedFields = buildDerivedFields(reservation, unitsById, paymentsByReservationId);
+    return EXPORT_COLUMNS.map(({ field }) => reservation[field] ?? derivedFields[field]);
   });
   return writeXlsx({ name: 'Reservations', columns: EXPORT_COLUMNS, rows });
 }

@@ -96,9 +96,6 @@ export function writeXlsx({ name, columns, rows }) {
   for (const [path, xml] of parts) {
     archive.file(path, new TextEncoder().encode(xml), { createFolders: false });
   }
-  return archive.generateAsync({
-    type: 'uint8array',
-    compression: 'DEFLATE',
-    compressionOptions: { level: 1 },
-  });
+  // Without a JIT, even the fastest DEFLATE level takes three times as long as everything else.
+  return archive.generateAsync({ type: 'uint8array', compression: 'STORE' });
 }

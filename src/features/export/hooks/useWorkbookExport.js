@@ -3,12 +3,9 @@ import { useState } from 'react';
 import { useToday } from '../../../contexts/LocaleContext.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';
 import { usePaymentsByReservationId, useUnitsById } from '../../../hooks/useRecords.js';
+import { waitForPaint } from '../../../utils/waitForPaint.js';
 import { buildReservationWorkbook } from '../reservationWorkbook.js';
 import { XLSX_MIME_TYPE } from '../xlsxParts.js';
-
-function waitForPaint() {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-}
 
 function buildFileName(range, today) {
   return `Stayline reservations ${range ? `${range.start} to ${range.end}` : today}.xlsx`;
