@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import DateRangePicker from './calendar/DateRangePicker.jsx';
 import Chip from './Chip.jsx';
@@ -6,20 +6,16 @@ import Sheet from './Sheet.jsx';
 import { useToday } from '../contexts/LocaleContext.jsx';
 import { getRangePresets, isSameRange } from '../domain/dateRanges.js';
 import { useDisclosure } from '../hooks/useDisclosure.js';
+import { useSplitLayout } from '../hooks/useSplitLayout.js';
 import { spacing } from '../styles/theme.js';
+
+/** Widths at the default text size; that of a preset is an average and includes its gap. */
+const PRESET_CHIP_WIDTH = 98;
+const MORE_CHIP_WIDTH = 60;
 
 function PresetChips({ presets, range, onChange, children }) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Dates"
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label="Dates" style={styles.chips}>
       {presets.map((preset) => (
         <Chip
           key={preset.label}
@@ -29,18 +25,20 @@ function PresetChips({ presets, range, onChange, children }) {
         />
       ))}
       {children}
-    </ScrollView>
+    </View>
   );
 }
 
 /**
  * Selects a `range`, or `null` for all dates. `presetNames` are the keys of `getRangePresets` that
- * get a chip. "More" opens a sheet with the other presets and a calendar.
+ * get a chip, as far as they fit. "More" opens a sheet with the other presets and a calendar.
  */
 export default function RangeFilter({ range, presetNames, onChange }) {
   const sheet = useDisclosure();
   const presetsByName = getRangePresets(useToday());
-  const presets = presetNames.map((name) => presetsByName[name]);
+  const { summaryWidth } = useSplitLayout();
+  const chipCount = Math.floor((summaryWidth - MORE_CHIP_WIDTH) / PRESET_CHIP_WIDTH);
+  const presets = presetNames.slice(0, chipCount).map((name) => presetsByName[name]);
   const otherPresets = Object.values(presetsByName).filter((preset) => !presets.includes(preset));
 
   function selectRangeInSheet(selectedRange) {
@@ -72,6 +70,10 @@ export default function RangeFilter({ range, presetNames, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.xs + 2, paddingVertical: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs + 2,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -3,8 +3,6 @@ import { useMemo } from 'react';
 import { useContentStyle, useLayout } from './useLayout.js';
 import { spacing } from '../styles/theme.js';
 
-const SUMMARY_WIDTH_RATIO = 0.45;
-
 /** Returns the content widths of a `SplitLayout`, and the `contentContainerStyle` of its list. */
 export function useSplitLayout() {
   const { isLandscape, safeWidth } = useLayout();
@@ -13,7 +11,7 @@ export function useSplitLayout() {
   return useMemo(() => {
     const gutter = isLandscape ? spacing.lg : paddingHorizontal;
     const contentWidth = safeWidth - 2 * gutter;
-    const summaryWidth = isLandscape ? contentWidth * SUMMARY_WIDTH_RATIO : contentWidth;
+    const summaryWidth = isLandscape ? contentWidth / 2 : contentWidth;
     return {
       isSideBySide: isLandscape,
       gutter,

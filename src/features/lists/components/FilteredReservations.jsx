@@ -19,9 +19,15 @@ function describeEmptyList({ query, hasOtherDates }) {
 
 /**
  * The date filter, totals and list of `reservations`. When they are the result of a search, `query`
- * is its text and `searchBox` its input.
+ * is its text and `searchBox` its input. `children` go below the totals.
  */
-export default function FilteredReservations({ reservations, isFilterVisible, query, searchBox }) {
+export default function FilteredReservations({
+  reservations,
+  isFilterVisible,
+  query,
+  searchBox,
+  children,
+}) {
   const [range, setRange] = useState(null);
   const listedReservations = useMemo(
     () => (range ? listReservationsInRange(reservations, range) : reservations),
@@ -38,6 +44,7 @@ export default function FilteredReservations({ reservations, isFilterVisible, qu
             <RangeFilter range={range} presetNames={PRESET_NAMES} onChange={setRange} />
           )}
           <TotalsCard reservations={listedReservations} range={range} />
+          {children}
         </>
       }
     >

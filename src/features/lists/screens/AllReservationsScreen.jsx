@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import FilterButton from '../../../components/FilterButton.jsx';
 import FirstSyncGate from '../../../components/FirstSyncGate.jsx';
@@ -14,7 +14,7 @@ export default function AllReservationsScreen() {
   const units = useUnits();
   const filter = useFilterVisibility('allReservations');
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery.trim());
+  const query = typedQuery.trim();
   const matchingReservations = useMemo(
     () => searchReservations(reservations, units, query),
     [reservations, units, query],

@@ -7,6 +7,7 @@ import FilterButton from '../../../components/FilterButton.jsx';
 import Screen from '../../../components/Screen.jsx';
 import ScreenFooter from '../../../components/ScreenFooter.jsx';
 import { useFilterVisibility } from '../../../hooks/useFilterVisibility.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useReservations, useUnitsById } from '../../../hooks/useRecords.js';
 import { spacing } from '../../../styles/theme.js';
 import FilteredReservations from '../components/FilteredReservations.jsx';
@@ -15,6 +16,7 @@ export default function UnitReservationsScreen({ navigation, route }) {
   const { unitId } = route.params;
   const unit = useUnitsById().get(unitId);
   const isFocused = useIsFocused();
+  const { isPhoneLandscape } = useLayout();
   const filter = useFilterVisibility('unitReservations');
   const reservations = useReservations();
   // `useReservationsByUnitId` omits cancelled reservations, which this list includes.
@@ -30,24 +32,27 @@ export default function UnitReservationsScreen({ navigation, route }) {
     }
   }, [unit, isFocused, navigation]);
 
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label="Edit unit"
+        variant="outline"
+        onPress={() => navigation.navigate('UnitEdit', { unitId })}
+      />
+      <Button
+        label="Add reservation"
+        onPress={() => navigation.navigate('ReservationEdit', { unitId })}
+        style={styles.mainButton}
+      />
+    </View>
+  );
+
   return (
     <Screen title={unit?.name} actions={<FilterButton filter={filter} />}>
-      <FilteredReservations reservations={unitReservations} isFilterVisible={filter.isVisible} />
-      <ScreenFooter>
-        <View style={styles.buttons}>
-          <Button
-            label="Edit unit"
-            variant="outline"
-            onPress={() => navigation.navigate('UnitEdit', { unitId })}
-          />
-          <Button
-            icon="add"
-            label="Add reservation"
-            onPress={() => navigation.navigate('ReservationEdit', { unitId })}
-            style={styles.mainButton}
-          />
-        </View>
-      </ScreenFooter>
+      <FilteredReservations reservations={unitReservations} isFilterVisible={filter.isVisible}>
+        {isPhoneLandscape && buttons}
+      </FilteredReservations>
+      {!isPhoneLandscape && <ScreenFooter>{buttons}</ScreenFooter>}
     </Screen>
   );
 }

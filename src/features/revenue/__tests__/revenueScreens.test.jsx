@@ -59,6 +59,16 @@ describe('Revenue', () => {
     expect(screen.getByText('No revenue in this range')).toBeOnTheScreen();
   });
 
+  test('shows the month of the timeline when opened from its summary', async () => {
+    await openRevenue();
+    await pressControl('This year', 'radio');
+    await pressControl('Timeline', 'tab');
+
+    await pressControl('€960 in June');
+
+    expect(screen.getByLabelText('Total revenue, June 2031: €960.00')).toBeOnTheScreen();
+  });
+
   test('selecting a row deselects the previous one', async () => {
     await openRevenue();
 
