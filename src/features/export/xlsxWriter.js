@@ -54,7 +54,7 @@ function createRowBuilder(types, sharedStrings) {
 
   return function buildRowXml(values, rowNumber) {
     const cells = cellFormats.map(({ letter, attributes, encodeValue }, index) =>
-      values[index] === null || values[index] === ''
+      (values[index] ?? '') === ''
         ? ''
         : `<c r="${letter}${rowNumber}" ${attributes}><v>${encodeValue(values[index])}</v></c>`,
     );
@@ -72,7 +72,7 @@ function buildColumnXml({ width }, index) {
  * @param {string} sheet.name
  * @param {{ header: string, width: number, type: 'text' | 'integer' | 'date' | 'amount' }[]}
  *   sheet.columns At most 26. A date is a `YYYY-MM-DD` string and an amount is in cents.
- * @param {(string | number | null)[][]} sheet.rows `null` and `''` leave a cell empty.
+ * @param {(string | number | null)[][]} sheet.rows A nullish value or `''` leaves a cell empty.
  */
 export function writeXlsx({ name, columns, rows }) {
   const sharedStrings = createSharedStringTable();

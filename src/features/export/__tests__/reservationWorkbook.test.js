@@ -97,6 +97,10 @@ test('the highest total keeps its cents', async () => {
   expect(await readExportedCell('Total', fields)).toEqual({ value: 36_499_999_996.35, type: 'n' });
 });
 
+test('an optional field that a record lacks is an empty cell', async () => {
+  expect((await readExportedCell('Phone', { guestPhone: undefined })).value).toBeNull();
+});
+
 test('the balance is empty for an owner who records no payments', async () => {
   expect((await readExportedCell('Balance')).value).toBeNull();
 });
