@@ -45,7 +45,9 @@ export function planEpochRecovery(replica, snapshotChanges) {
       removals.push({ entity, id: record.id, record: undefined });
     }
     const type = record.deletedAt ? 'delete' : 'put';
-    const draft = { type, entity, recordId: record.id, record };
+    // The visible record includes pending swaps and settings, which a resend must not undo.
+    const visibleRecord = replica.getVisibleRecords().recordsById[entity].get(record.id);
+    const draft = { type, entity, recordId: record.id, record: visibleRecord };
     if (
       isMissingFromBackup(entity, record, restoredRecord) &&
       !mutationTargets.has(getMutationTarget(draft))

@@ -17,6 +17,14 @@ function buildCrashReport(error) {
   return error;
 }
 
+/**
+ * Whether `mutation` builds on records that a restore from backup could have removed. Its response
+ * would replace the device's newer copy before a pull revealed the restore.
+ */
+function dependsOnServerRecords({ type, entity }) {
+  return type === 'swap' || entity === 'settings' || entity === 'payment';
+}
+
 /** Returns `runSync(signal)`, which pushes the outbox of `replica` and then pulls. */
 export function createSynchronizer({ services, replica, apiClient, syncStore, onEditOverridden }) {
   let lastReportMessage = null;
@@ -39,6 +47,9 @@ export function createSynchronizer({ services, replica, apiClient, syncStore, on
 
   async function runSync(signal) {
     try {
+      if (replica.listSendableMutations().some(dependsOnServerRecords)) {
+        await pullChanges({ replica, apiClient, signal });
+      }
       await pushMutations(signal);
       await pullChanges({ replica, apiClient, signal });
       await eraseExpiredTombstones(replica);

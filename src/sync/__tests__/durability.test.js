@@ -34,7 +34,7 @@ test('an unsent save survives a restart and is then sent', async () => {
   expect(server.listRecords('reservation').map(getGuestName)).toEqual(['Marta Silva', 'Ken Ito']);
 });
 
-test('a save that storage refuses throws and shows nothing', async () => {
+test('a save that storage rejects throws and shows nothing', async () => {
   const { device, services } = await createDevice();
   services.storage.writeError = new Error('disk full');
 
@@ -43,7 +43,7 @@ test('a save that storage refuses throws and shows nothing', async () => {
   expect(device.listGuestNames()).toEqual(['Marta Silva']);
 });
 
-test('the records open while storage refuses writes', async () => {
+test('the records open while storage rejects writes', async () => {
   const { services } = await createDevice();
   services.storage.writeError = new Error('disk full');
 

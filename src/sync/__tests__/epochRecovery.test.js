@@ -126,3 +126,46 @@ test('a recovery that was interrupted before its checkpoint lists each record on
 
   expect(restartedDevice.listRejections()).toMatchObject([{ recordId: 'ken' }]);
 });
+
+test('a pending change of one setting does not hide another that the backup lacks', async () => {
+  const { device } = await restoreBackupAfter(({ updateSettings }) =>
+    updateSettings({ currency: 'CHF' }),
+  );
+  await device.updateSettings({ theme: 'dark' });
+
+  await device.runSync();
+
+  expect(device.listRejections()).toMatchObject([{ record: { currency: 'CHF', theme: 'dark' } }]);
+});
+
+test('a pending swap does not hide an edit that the backup lacks', async () => {
+  const { device, server } = await createSignedInDevice({
+    units: [unit, buildUnit({ id: 'loft', name: 'Loft' })],
+    reservations: [
+      buildReservation({ id: 'marta', unitId: unit.id }),
+      buildReservation({ id: 'ken', unitId: 'loft' }),
+    ],
+  });
+  const restoreBackup = server.createBackup();
+  await device.saveReservation({ id: 'marta', adults: 5 });
+  await device.runSync();
+  restoreBackup();
+  await device.swapReservationUnits('marta', 'ken');
+
+  await device.runSync();
+
+  expect(device.listRejections()).toMatchObject([{ record: { adults: 5, unitId: 'loft' } }]);
+});
+
+test('a pending payment waits for its reservation to be sent again', async () => {
+  const { device, server } = await restoreBackupAfter(({ saveReservation }) =>
+    saveReservation(kenFields),
+  );
+  await device.savePayment({ reservationId: 'ken', amountCents: 5000, paymentDate: '2031-06-01' });
+  await device.runSync();
+
+  await device.saveReservation(kenFields);
+  await device.runSync();
+
+  expect(server.listRecords('payment')).toMatchObject([{ amountCents: 5000 }]);
+});

@@ -103,7 +103,8 @@ test('updateSettings sends only the changed fields', async () => {
   const { updatedAt } = await device.updateSettings({ theme: 'dark' });
   await device.runSync();
 
-  expect(server.requests[0].body).toEqual({ theme: 'dark', updatedAt });
+  const { body } = server.requests.find(({ method }) => method === 'PUT');
+  expect(body).toEqual({ theme: 'dark', updatedAt });
 });
 
 describe('a swap in a full house', () => {

@@ -45,10 +45,10 @@ describe('a sync starts', () => {
   test('on save, with no second pull for the device’s own notification', async () => {
     const { device, server } = await startDevice();
 
-    await device.updateSettings({ theme: 'dark' });
+    await device.saveUnit(buildUnit({ id: 'loft' }));
     await advanceTime();
 
-    expect(listRequestLines(server)).toEqual(['PUT /settings', 'GET /sync']);
+    expect(listRequestLines(server)).toEqual(['PUT /units/loft', 'GET /sync']);
   });
 
   test('on a change notification', async () => {
@@ -63,14 +63,14 @@ describe('a sync starts', () => {
   test('on reconnect, and not while offline', async () => {
     const { device, server, services } = await startDevice();
     services.network.setOnline(false);
-    await device.updateSettings({ theme: 'dark' });
+    await device.saveUnit(buildUnit({ id: 'loft' }));
     await advanceTime(60_000);
     expect(server.requests).toEqual([]);
 
     services.network.setOnline(true);
     await advanceTime();
 
-    expect(listRequestLines(server)).toEqual(['PUT /settings', 'GET /sync']);
+    expect(listRequestLines(server)).toEqual(['PUT /units/loft', 'GET /sync']);
   });
 
   test('on foreground, and not in the background', async () => {
@@ -99,10 +99,10 @@ test('a save during a pull is sent after that pull', async () => {
   device.syncNow();
   await advanceTime(50);
 
-  await device.updateSettings({ theme: 'dark' });
+  await device.saveUnit(buildUnit({ id: 'loft' }));
   await advanceTime(1_000);
 
-  expect(listRequestLines(server)).toEqual(['GET /sync', 'PUT /settings', 'GET /sync']);
+  expect(listRequestLines(server)).toEqual(['GET /sync', 'PUT /units/loft', 'GET /sync']);
 });
 
 describe('a failed sync', () => {
