@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.jsx';
+import LiveText from './LiveText.jsx';
 import { spacing } from '../styles/theme.js';
 
 /** Puts `label` above a control, and `errorMessage` or else `hint` below it. */
@@ -12,9 +13,9 @@ export default function Field({ label, hint, errorMessage, style, children }) {
       </AppText>
       {children}
       {Boolean(errorMessage) && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <LiveText role="alert" variant="caption" color="danger">
           {errorMessage}
-        </AppText>
+        </LiveText>
       )}
       {Boolean(hint) && !errorMessage && (
         <AppText variant="caption" color="secondary">

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
+import LiveText from './LiveText.jsx';
 import { useStyles, useTheme } from '../contexts/ThemeContext.jsx';
 
 const TONE_ICONS = {
@@ -24,15 +24,14 @@ export default function Notice({ message, tone = 'danger', children }) {
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={TONE_ICONS[tone]} size={18} color={foreground} />
       <View style={styles.content}>
-        <AppText
+        <LiveText
           role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={foreground}
           style={styles.message}
         >
           {message}
-        </AppText>
+        </LiveText>
         {children}
       </View>
     </View>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText.jsx';
 import Icon from './Icon.jsx';
 import IconButton from './IconButton.jsx';
+import LiveText from './LiveText.jsx';
 import Touchable from './Touchable.jsx';
 import { sizes, spacing } from '../styles/theme.js';
 
@@ -21,9 +21,9 @@ export default function PeriodHeader({ title, periodName, onStep, onTitlePress }
         onPress={() => onStep(-1)}
       />
       <TitleContainer onPress={onTitlePress} style={styles.titleContainer}>
-        <AppText aria-live="polite" variant="title" numberOfLines={1} style={styles.title}>
+        <LiveText variant="title" numberOfLines={1} style={styles.title}>
           {title}
-        </AppText>
+        </LiveText>
         {onTitlePress && <Icon name="chevron-down" size={16} color="secondary" />}
       </TitleContainer>
       <IconButton

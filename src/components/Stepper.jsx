@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from './AppText.jsx';
 import Field from './Field.jsx';
 import { createFieldStyles } from './fieldStyles.js';
 import IconButton from './IconButton.jsx';
+import LiveText from './LiveText.jsx';
 import { useStyles } from '../contexts/ThemeContext.jsx';
 
 /** Edits an integer from `min` to `max`. `zeroText` replaces the value 0, as in "Any". */
@@ -28,9 +28,9 @@ export default function Stepper({
           disabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <AppText aria-live="polite" variant="amount" numberOfLines={1} style={styles.value}>
+        <LiveText variant="amount" numberOfLines={1} style={styles.value}>
           {value === 0 ? zeroText : value}
-        </AppText>
+        </LiveText>
         <IconButton
           icon="add"
           label={`Increase ${label.toLowerCase()}`}

@@ -20,7 +20,13 @@ function TabButton({ name, isSelected, onPress }) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'accent' : 'secondary';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      accessibilityHint="Opens this tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <Icon
         name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
         size={24}

@@ -34,7 +34,11 @@ export default function CalendarDay({ date, start, end, isBooked, onPress }) {
     <Touchable aria-label={label} onPress={() => onPress(date)} style={styles.cell}>
       {hasRange && date > start && date <= end && <View style={[styles.band, styles.leftBand]} />}
       {hasRange && date >= start && date < end && <View style={[styles.band, styles.rightBand]} />}
-      <View style={[styles.circle, isToday && styles.todayCircle, isEndpoint && styles.endpoint]}>
+      {/* Android loses the radius of a flattened view that later gets a background. */}
+      <View
+        collapsable={false}
+        style={[styles.circle, isToday && styles.todayCircle, isEndpoint && styles.endpoint]}
+      >
         <AppText
           variant={isEndpoint || isToday ? 'amount' : 'body'}
           color={getTextColor({ isEndpoint, isBooked })}

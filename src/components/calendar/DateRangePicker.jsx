@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../contexts/LocaleContext.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../styles/theme.js';
-import AppText from '../AppText.jsx';
 import FieldRow from '../FieldRow.jsx';
+import LiveText from '../LiveText.jsx';
 import PickerField from '../PickerField.jsx';
 import Calendar from './Calendar.jsx';
 
@@ -68,10 +68,10 @@ export default function DateRangePicker({
     <View style={[styles.picker, isPhoneLandscape && styles.landscapePicker]}>
       <View style={[styles.summary, isPhoneLandscape && styles.landscapeSummary]}>
         {isPhoneLandscape ? endpointFields : <FieldRow>{endpointFields}</FieldRow>}
-        <AppText aria-live="polite" variant="caption" color="secondary">
+        <LiveText variant="caption" color="secondary">
           {prompts[activeEndpoint]}
           {isNightBooked && ' Underlined nights are taken.'}
-        </AppText>
+        </LiveText>
       </View>
       <View style={isPhoneLandscape && styles.landscapeCalendar}>
         <Calendar

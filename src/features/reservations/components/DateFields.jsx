@@ -9,6 +9,7 @@ import Field from '../../../components/Field.jsx';
 import FieldRow from '../../../components/FieldRow.jsx';
 import { createFieldStyles } from '../../../components/fieldStyles.js';
 import Icon from '../../../components/Icon.jsx';
+import LiveText from '../../../components/LiveText.jsx';
 import PickerField from '../../../components/PickerField.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext.jsx';
@@ -90,9 +91,9 @@ export default function DateFields({ target }) {
         {renderDateField('end', 'Check-out', dates.checkOut)}
       </FieldRow>
       {error && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <LiveText role="alert" variant="caption" color="danger">
           {error.message}
-        </AppText>
+        </LiveText>
       )}
       {isLocked && (
         <AppText variant="caption" color="secondary">

@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText.jsx';
 import FieldRow from '../../../components/FieldRow.jsx';
+import LiveText from '../../../components/LiveText.jsx';
 import Stepper from '../../../components/Stepper.jsx';
 import { MAX_PERSON_COUNT } from '../../../domain/limits.js';
 import { useUnitsById } from '../../../hooks/useRecords.js';
@@ -34,9 +34,9 @@ export default function GuestCountFields() {
         <CountField name="children" label="Children" min={0} />
       </FieldRow>
       {exceedsCapacity && (
-        <AppText aria-live="polite" variant="caption" color="warning">
+        <LiveText variant="caption" color="warning">
           {`${unit.name} usually sleeps ${unit.maxGuestCount}.`}
-        </AppText>
+        </LiveText>
       )}
     </View>
   );
