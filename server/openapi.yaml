@@ -613,7 +613,8 @@ paths:
   /reservation-duplicates:
     post:
       operationId: reservation_duplicates_create
-      description: Resolve a conflict by declaring both reservations the same booking.
+      description: Resolve a conflict by declaring one reservation a duplicate of
+        the other.
       tags:
       - reservation-duplicates
       requestBody:

@@ -25,7 +25,7 @@ class StoredReservation:
     is_block: bool = False
     is_deleted: bool = False
     is_duplicate: bool = False
-    """Whether the owner declared it the same booking as another reservation, its original."""
+    """Whether the owner declared it a duplicate of another reservation, its original."""
     original_dates: DateRange | None = None
     """The nights that the original holds; None once it is cancelled or deleted."""
 
@@ -44,7 +44,7 @@ def match_events(
 ) -> list[Match]:
     matcher = _Matcher(reservations, [event for event in feed.events if not event.is_block])
     if feed.booking_source == BookingSource.BOOKING_COM:
-        # Its UIDs change during a stay and one event can span several, so nights come first.
+        # Its UIDs change after check-in and one event can span several, so nights come first.
         matcher.match_by_key(lambda item: item.dates, lambda stored: not stored.is_cancelled)
         matcher.match_by_shared_nights(latest_local_date)
         matcher.match_by_unique_uid(lambda stored: not stored.is_cancelled)
@@ -155,7 +155,7 @@ def _select_disjoint(candidates: list[StoredReservation]) -> list[StoredReservat
 def _add_elapsed_nights(
     event: FeedEvent, stored: StoredReservation, latest_local_date: date
 ) -> DateRange:
-    """Booking.com advances DTSTART to the current date during a stay; this reverses that."""
+    """Booking.com advances DTSTART to the current date after check-in; this reverses that."""
     if stored.dates.check_in < event.dates.check_in <= latest_local_date:
         return DateRange(stored.dates.check_in, event.dates.check_out)
     return event.dates

@@ -90,7 +90,7 @@ def delete_unit_calendars(writer: RecordWriter, unit: Unit, **kwargs: Any) -> No
     """Receiver of `unit_deleted`."""
     unit.published_calendars.all().delete()
     for feed in list_unit_feeds(unit.id):
-        feed.updated_at = feed.deleted_at = timezone.now()
+        feed.mark_deleted()
         _save_tombstone(writer, feed)
 
 
@@ -116,8 +116,7 @@ def _schedule_immediate_poll(feed: CalendarFeed) -> None:
 
 
 def _delete_reservations(writer: RecordWriter, reservations: list[Reservation]) -> None:
-    now = timezone.now()
     for reservation in reservations:
-        reservation.updated_at = reservation.deleted_at = max(now, reservation.updated_at)
+        reservation.mark_deleted()
     writer.save_records(reservations)
     clear_ended_conflicts(writer, {reservation.unit_id for reservation in reservations})

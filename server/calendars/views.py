@@ -82,7 +82,7 @@ class FeedRefreshView(OwnerView):
 class DuplicateView(OwnerView):
     @extend_schema(request=serializers.DuplicateSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        """Resolve a conflict by declaring both reservations the same booking."""
+        """Resolve a conflict by declaring one reservation a duplicate of the other."""
         fields = validate_data(serializers.DuplicateSerializer, request.data)
         with open_writer(self.owner.id) as writer:
             services.mark_duplicate(writer, **fields)

@@ -29,6 +29,14 @@ def build_amount_field() -> serializers.DecimalField:
     return serializers.DecimalField(max_digits=None, decimal_places=2, allow_null=True)
 
 
+class JsonTextField(serializers.JSONField):
+    def to_internal_value(self, data: Any) -> Any:
+        try:
+            return super().to_internal_value(data)
+        except RecursionError:
+            self.fail("invalid")
+
+
 class PreviewUploadSerializer(CamelCaseSerializer):
     file = serializers.FileField(allow_empty_file=True)
     encoding = serializers.CharField(
@@ -37,10 +45,10 @@ class PreviewUploadSerializer(CamelCaseSerializer):
     sheet = serializers.CharField(
         required=False, trim_whitespace=False, help_text="Defaults to the first with date columns."
     )
-    column_mapping = serializers.JSONField(
+    column_mapping = JsonTextField(
         required=False, help_text="JSON object from a field to a column index, or to null."
     )
-    status_mapping = serializers.JSONField(
+    status_mapping = JsonTextField(
         required=False, help_text="JSON object from an entry of `unknownStatuses` to a status."
     )
     date_order = serializers.ChoiceField(list(DateOrder), required=False)

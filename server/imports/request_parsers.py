@@ -5,6 +5,7 @@ from typing import IO, Any
 from rest_framework.parsers import BaseParser, JSONParser
 
 from core.errors import LimitExceededError
+from core.parsers import Utf8JsonParser
 from imports.parsing.limits import BYTES_PER_MEGABYTE
 
 MAX_BODY_SIZE = 32 * BYTES_PER_MEGABYTE
@@ -20,8 +21,8 @@ class LargeJSONParser(BaseParser):
         stream: IO[Any],
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
-    ) -> Mapping[Any, Any]:
+    ) -> Any:
         body = stream.read(MAX_BODY_SIZE + 1)
         if len(body) > MAX_BODY_SIZE:
             raise LimitExceededError("This import is too large. Split the file and try again.")
-        return JSONParser().parse(BytesIO(body), media_type, parser_context)
+        return Utf8JsonParser().parse(BytesIO(body))

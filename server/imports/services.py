@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -14,7 +13,6 @@ from payments.models import Payment
 from reservations.models import Reservation
 from reservations.selectors import list_reservations
 from reservations.services import check_reservation_limit, clear_ended_conflicts
-from sync.models import SyncedRecord
 from sync.writer import RecordWriter
 from units.errors import UnitNotFoundError
 from units.models import Unit
@@ -66,13 +64,13 @@ def undo_batch(writer: RecordWriter, batch_id: UUID) -> None:
     reservations = list(imported.filter(calendar_feed_id=None))
     payments = list(Payment.objects.filter(reservation__in=reservations, deleted_at=None))
     for record in [*reservations, *payments]:
-        _mark_deleted(record)
+        record.mark_deleted()
     writer.save_records(reservations)
     writer.save_records(payments)
     clear_ended_conflicts(writer, {reservation.unit_id for reservation in reservations})
     for unit in list_units(writer.owner.id).filter(id__in=batch.unit_ids):
         if not list_reservations(writer.owner.id).filter(unit=unit).exists():
-            _mark_deleted(unit)
+            unit.mark_deleted()
             save_unit(writer, unit, stored=unit)
     batch.undone_at = timezone.now()
     batch.save(update_fields=["undone_at"])
@@ -97,9 +95,3 @@ def _list_comparable_reservations(owner_id: UUID, rows: Sequence[ImportRow]) -> 
         check_out__gt=min(row.reservation.check_in for row in rows),
     )
     return list(reservations)
-
-
-def _mark_deleted(record: SyncedRecord) -> None:
-    """The deletion must also win over an edit from a device whose clock is ahead."""
-    deleted_at = max(timezone.now(), record.updated_at + timedelta(milliseconds=1))
-    record.updated_at = record.deleted_at = deleted_at

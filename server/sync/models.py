@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from datetime import timedelta
 from uuid import uuid4
 
 from django.db import models
@@ -30,3 +31,8 @@ class SyncedRecord(models.Model):
     def assign_fields(self, fields: Mapping[str, object]) -> None:
         for name, value in fields.items():
             setattr(self, name, value)
+
+    def mark_deleted(self) -> None:
+        """Delete on the server's behalf, also after an edit from a device whose clock is ahead."""
+        deleted_at = max(timezone.now(), self.updated_at + timedelta(milliseconds=1))
+        self.updated_at = self.deleted_at = deleted_at

@@ -33,7 +33,7 @@ def test_advanced_start_keeps_the_check_in(now):
     assert changes == [UpdateReservation(stored.id, "uid-2", build_dates("03-10", "03-14"))]
 
 
-def test_extension_during_the_stay_keeps_the_check_in():
+def test_extension_after_check_in_keeps_the_check_in():
     stored = build_stored("03-10", "03-14")
 
     changes = reconcile_events([stored], [build_event("03-11", "03-16", "uid-2")])

@@ -56,7 +56,7 @@ def test_past_conflict_sends_no_mail(unit, poll_events, mailoutbox):
     assert mailoutbox == []
 
 
-def test_rebooking_on_the_same_platform_is_no_conflict(poll_events):
+def test_replacement_reservation_on_the_same_platform_is_no_conflict(poll_events):
     poll_events(build_event_lines(uid="first"))
 
     poll_events(build_event_lines(uid="second"))

@@ -194,3 +194,9 @@ def test_list_has_only_the_owners_imports_that_added_something(api_client, other
 
     assert [batch["fileName"] for batch in api_client.get("/imports").json()] == ["2031.xlsx"]
     assert other_api_client.get("/imports").json() == []
+
+
+def test_deeply_nested_body_returns_422(api_client):
+    response = api_client.post("/imports", "[" * 100_000, content_type="application/json")
+
+    assert response.status_code == 422

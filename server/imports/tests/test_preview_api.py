@@ -97,3 +97,10 @@ def test_invalid_option_returns_422(api_client, name, value):
 
 def test_preview_requires_authentication():
     assert post_preview(APIClient(), GERMAN_FILE).status_code == 401
+
+
+@pytest.mark.parametrize("field_name", ["columnMapping", "statusMapping"])
+def test_deeply_nested_mapping_returns_422(api_client, field_name):
+    response = post_preview(api_client, GERMAN_FILE, **{field_name: "[" * 100_000})
+
+    assert response.status_code == 422
