@@ -12,7 +12,7 @@ function holdsSameNights(reservation, { unitId, checkIn, checkOut }) {
 
 /**
  * Returns `null`, or the `{ reservation, preventsSave }` that the form `values` overlap. An overlap
- * that is already stored, such as a platform's double booking, does not prevent a save.
+ * that is already stored, such as a feed's conflict, does not prevent a save.
  */
 export function findFormOverlap(values, target, reservationsByUnitId) {
   if (!values.checkIn || !values.checkOut || !holdsNights(values)) {

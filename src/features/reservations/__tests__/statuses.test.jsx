@@ -116,9 +116,15 @@ describe('a feed reservation', () => {
 
     await expectServerRecords(server, 'reservation', [{ status: 'blocked' }]);
   });
+
+  test('cannot become a block once it has a payment', async () => {
+    await renderEditForm(FEED_FIELDS, { payments: [buildPayment()] });
+
+    expect(screen.queryByRole('button', { name: 'Not a guest' })).toBeNull();
+  });
 });
 
-describe('a double booking', () => {
+describe('a conflicting reservation', () => {
   const conflictFields = { ...FEED_FIELDS, hasConflict: true };
 
   test('can be priced while its unit and nights are unchanged', async () => {

@@ -7,7 +7,7 @@ import RejectionNotice from '../../../components/RejectionNotice.jsx';
 import { useFindOverlap } from '../hooks/useFindOverlap.js';
 import { getPlatformName } from '../platformName.js';
 
-/** Shows on both sides of a double booking, of which only the platform's has `hasConflict`. */
+/** Shows on both sides of a conflict, of which only the platform's has `hasConflict`. */
 function ConflictNotice({ target }) {
   const navigation = useNavigation();
   const findOverlap = useFindOverlap(target);

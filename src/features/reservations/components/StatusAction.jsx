@@ -51,14 +51,20 @@ function ConvertToBlockButton({ platformName, onConfirm }) {
   );
 }
 
-/** Offers to cancel `reservation`, or, when a feed owns its cancellation, to make it a block. */
+/**
+ * Offers to cancel `reservation`, or, when a feed owns its cancellation, to make it a block. A block
+ * would hide `payments`, so a reservation that has any cannot become one.
+ */
 export default function StatusAction({ reservation, payments, actions }) {
-  return reservation.calendarFeedId ? (
-    <ConvertToBlockButton
-      platformName={getPlatformName(reservation)}
-      onConfirm={actions.convertToBlock}
-    />
-  ) : (
-    <CancelButton paidCents={sumPayments(payments)} onConfirm={actions.cancelReservation} />
+  if (!reservation.calendarFeedId) {
+    return <CancelButton paidCents={sumPayments(payments)} onConfirm={actions.cancelReservation} />;
+  }
+  return (
+    payments.length === 0 && (
+      <ConvertToBlockButton
+        platformName={getPlatformName(reservation)}
+        onConfirm={actions.convertToBlock}
+      />
+    )
   );
 }

@@ -108,3 +108,15 @@ test('the arrow buttons reorder units', async () => {
 
   await waitFor(() => expect(findStoredUnit(server, 'Loft').sortOrder).toBe(0));
 });
+
+test('a rename keeps a fee that another device set while the form was open', async () => {
+  const { server } = await openUnits();
+  await pressControl('Edit Garden Villa');
+  await fillField('Name', 'Cabin');
+  server.writeRecords('unit', [{ ...villa, defaultNightlyFeeCents: 9000 }]);
+  await screen.findByDisplayValue('90.00');
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(findStoredUnit(server, 'Cabin').defaultNightlyFeeCents).toBe(9000));
+});

@@ -36,12 +36,14 @@ export default function UnitEditScreen({ navigation, route }) {
   const { formatAmountInput } = useFormatter();
   const deleteDialog = useDisclosure();
 
+  const editedUnit = rejection?.record ?? storedUnit;
   const [initialUnit] = useState(
-    rejection?.record ??
-      storedUnit ?? { ...UNIT_DEFAULTS, name: '', color: findLeastUsedColor(units) },
+    editedUnit ?? { ...UNIT_DEFAULTS, name: '', color: findLeastUsedColor(units) },
   );
+  // Unedited fields follow the record, so that saving does not undo another device's change.
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: toUnitFormValues(initialUnit, formatAmountInput),
+    values: toUnitFormValues(editedUnit ?? initialUnit, formatAmountInput),
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(createUnitSchema(units.filter((unit) => unit !== storedUnit))),
   });
   const { commitAndClose, commitErrorMessage, discardDialogProps } = useFormExit(formState.isDirty);
