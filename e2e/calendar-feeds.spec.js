@@ -141,7 +141,7 @@ test('a feed that has failed for an hour shows on the timeline', async ({
   await expect(page.getByText('Nothing received yet')).toBeVisible();
 });
 
-test.describe('a double booking', () => {
+test.describe('a conflict', () => {
   let storedFeed;
   let page;
 
@@ -165,18 +165,23 @@ test.describe('a double booking', () => {
       .toMatchObject([{ hasConflict: false }, { hasConflict: false }]);
   });
 
-  test('is mailed once, and "Same booking" is remembered', async ({ owner, server }) => {
+  test('is mailed once', async ({ owner, server }) => {
     await waitForMail(server, owner.email);
 
+    await refreshFeed(owner, storedFeed);
+
+    expect(await listMail(server, owner.email)).toMatchObject([
+      { subject: 'Double booking in Loft' },
+    ]);
+  });
+
+  test('does not return after "Same booking"', async ({ owner }) => {
     await getButton(page, /^Same booking/).click();
     await getButton(page, 'Keep one').click();
     await expect(page.getByText('No longer double booked')).toBeVisible();
     await refreshFeed(owner, storedFeed);
 
     expect(await owner.listRecords('reservations')).toMatchObject([{ guestName: 'Marta Silva' }]);
-    expect(await listMail(server, owner.email)).toMatchObject([
-      { subject: 'Double booking in Loft' },
-    ]);
   });
 });
 

@@ -13,7 +13,7 @@ const KEN = {
   guestPhone: '+81 90 1234 5678',
 };
 
-async function bookOffline(device, fields) {
+async function saveReservationOffline(device, fields) {
   const form = createReservationFormPage(device.page);
   await device.setOffline(true);
   await form.openNew();
@@ -30,8 +30,8 @@ test('of two offline bookings of one night, the second waits with all its fields
   const [firstDevice, secondDevice] = [await openApp(), await openApp()];
   const { page } = secondDevice;
   const banner = page.getByRole('button', { name: 'Needs attention: 1 change not saved' });
-  await bookOffline(firstDevice, MARTA);
-  await bookOffline(secondDevice, KEN);
+  await saveReservationOffline(firstDevice, MARTA);
+  await saveReservationOffline(secondDevice, KEN);
 
   await firstDevice.setOffline(false);
   await expect.poll(() => owner.listRecords('reservations')).toHaveLength(1);
@@ -54,13 +54,13 @@ test('of two offline bookings of one night, the second waits with all its fields
     .toMatchObject([{ guestName: 'Marta Silva' }, { ...KEN, unitId: loft.id }]);
 });
 
-test('a booking survives an offline launch and is sent on reconnect', async ({
+test('a reservation survives an offline launch and is sent on reconnect', async ({
   openApp,
   owner,
 }) => {
   await owner.saveUnit();
   const device = await openApp();
-  await bookOffline(device, KEN);
+  await saveReservationOffline(device, KEN);
 
   await device.restart();
   await expect(createTimelinePage(device).getBar('Ken Ito')).toBeVisible();
@@ -77,7 +77,7 @@ test('an expired session keeps the outbox for the next sign-in', async ({
   const newLogin = { email: owner.email, password: 'another-long-password' };
   await owner.saveUnit();
   const device = await openApp();
-  await bookOffline(device, KEN);
+  await saveReservationOffline(device, KEN);
   const passwords = { password: owner.password, newPassword: newLogin.password };
   await owner.request('POST', '/auth/password-change', passwords);
 

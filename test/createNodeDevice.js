@@ -9,14 +9,13 @@ environmentManager.setIsServer(() => false);
 
 /**
  * Returns the app's sync engine and its `services`, running in Node against the real server at
- * `apiUrl`. Passing an earlier device's `services` relaunches that device.
+ * `apiUrl`.
  */
-export function createNodeDevice(apiUrl, overrides) {
+export function createNodeDevice(apiUrl) {
   const services = createFakeServices({
     config: { apiUrl },
     httpAdapter: 'http',
     createWebSocket: (url) => new WebSocket(url),
-    ...overrides,
   });
   return { ...createSyncEngine(services), services };
 }

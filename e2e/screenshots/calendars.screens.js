@@ -23,7 +23,7 @@ const test = baseTest.extend({
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-/** Gives the first unit a double booking, a failing feed and a published calendar. */
+/** Gives the first unit a conflict, a failing feed and a published calendar. */
 async function seedCalendars(owner, feedServer) {
   const units = [];
   for (const name of UNIT_NAMES) {
@@ -102,7 +102,7 @@ test('connecting a calendar', async ({ openApp, owner }) => {
   await captureScreen(page, 'calendar-connect-invalid');
 });
 
-test('double booking', async ({ openApp, owner, feedServer }) => {
+test('conflict', async ({ openApp, owner, feedServer }) => {
   await seedCalendars(owner, feedServer);
   const { page } = await openApp();
   const banner = page.getByText('Needs attention: 1 double booking');

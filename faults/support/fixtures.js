@@ -63,7 +63,7 @@ export const test = baseTest.extend({
 
   owner: async ({ proxies }, provide) => provide(await registerOwner(proxies[0])),
 
-  /** One signed-in device per proxy, each running the app's sync engine and booking its own unit. */
+  /** One signed-in device per proxy, each running the app's sync engine on its own unit. */
   async devices({ owner, proxies }, provide) {
     const devices = await Promise.all(
       proxies.map(({ apiUrl }, index) => signInDevice(apiUrl, owner, `Room ${index}`)),

@@ -109,6 +109,11 @@ export function isDateInRange(date, range) {
   return date >= range.start && date <= range.end;
 }
 
+/** Counts the days of the first week that precede `month`. `firstWeekday` is 0 for Sunday. */
+export function countLeadingDays(month, firstWeekday) {
+  return (getWeekday(getFirstDate(month)) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
 /**
  * Returns the weeks of `month` as arrays of 7 dates, with `null` for days outside the month.
  * `firstWeekday` is 0 for Sunday.
@@ -116,7 +121,7 @@ export function isDateInRange(date, range) {
 export function listMonthWeeks(month, firstWeekday) {
   const firstDate = getFirstDate(month);
   const dayCount = countDaysInMonth(month);
-  const leadingCount = (getWeekday(firstDate) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const leadingCount = countLeadingDays(month, firstWeekday);
   const weekCount = Math.ceil((leadingCount + dayCount) / DAYS_PER_WEEK);
   return Array.from({ length: weekCount }, (_week, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_day, columnIndex) => {

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, getMonthRange, getWeekday, toDayIndex } from './dates.js';
+import { countLeadingDays, DAYS_PER_WEEK, getMonthRange, toDayIndex } from './dates.js';
 import { listReservationsInRange } from './overlap.js';
 
 /**
@@ -10,7 +10,7 @@ export function listOccupancySegments(unitReservations, month, firstWeekday) {
   const range = getMonthRange(month);
   const monthStartIndex = toDayIndex(range.start);
   const monthEndIndex = toDayIndex(range.end) + 1;
-  const leadingCount = (getWeekday(range.start) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const leadingCount = countLeadingDays(month, firstWeekday);
   const segments = [];
 
   for (const reservation of listReservationsInRange(unitReservations, range)) {

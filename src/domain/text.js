@@ -10,5 +10,6 @@ export function normalizeSearchText(text) {
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
+    .replace(/’/g, "'")
     .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter]);
 }

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { REMINDER_KINDS } from '../domain/reminders.js';
+
 const CHANNEL_ID = 'reminders';
-const REMINDER_KINDS = ['checkIn', 'checkOut'];
 
 /** Scheduling with an identifier that is in use replaces that notification. */
 function getSystemId(reservationId, kind) {
@@ -54,7 +55,7 @@ async function schedule(reservationId, kind, fireAt, { title, body }) {
 }
 
 async function cancel(reservationId) {
-  for (const kind of REMINDER_KINDS) {
+  for (const { kind } of REMINDER_KINDS) {
     await Notifications.cancelScheduledNotificationAsync(getSystemId(reservationId, kind));
   }
 }

@@ -29,7 +29,7 @@ export function createSounds() {
       try {
         player.play();
       } catch {
-        // iOS refuses to activate the audio session during a phone call; the sound is skipped.
+        // iOS fails to activate the audio session during a phone call; the sound is skipped.
       }
     },
   };

@@ -131,7 +131,6 @@ export async function openReplica({ services, ownerId, recordStore, syncStore, g
     ownerId,
     getServerRecord: serverRecords.getRecord,
     forEachServerRecord: serverRecords.forEachRecord,
-    hasActiveServerRecord,
     getCheckpoint: serverRecords.getCheckpoint,
     getDeviceTime,
     getServerTime: () => getDeviceTime() + serverRecords.getCheckpoint().serverClockOffsetMs,

@@ -50,7 +50,7 @@ const STEP_RUNNERS = {
   expireAccessTokens: ({ server }) => server.expireAccessTokens(),
 };
 
-function assertNoDoubleBooking(server) {
+function assertNoOverlap(server) {
   const lastCheckOuts = new Map();
   const reservations = sortRecords(server.listRecords('reservation'), 'checkIn');
   for (const { id, unitId, checkIn, checkOut } of reservations.filter(holdsNights)) {
@@ -136,7 +136,7 @@ export async function runScenario({ clockErrorsMs, pageSize, steps }) {
       server,
       stepIndex,
     });
-    assertNoDoubleBooking(server);
+    assertNoOverlap(server);
   }
 
   participants.forEach(({ device }) => device.scheduleCrash(Infinity));
@@ -151,7 +151,7 @@ export async function runScenario({ clockErrorsMs, pageSize, steps }) {
   }
 
   await syncAllDevices(participants);
-  assertNoDoubleBooking(server);
+  assertNoOverlap(server);
   for (const { device } of participants) {
     assertConvergence(server, device);
     await device.launchEngine();

@@ -20,7 +20,7 @@ describe('listFreeUnits', () => {
     expect(listFreeUnits({ ...query, checkOut: '2031-06-13' })).toEqual([villa, room]);
   });
 
-  test('omits a unit that is too small, and keeps one without a maximum', () => {
+  test('omits a unit that is too small', () => {
     expect(listFreeUnits({ ...query, checkOut: '2031-06-13', guestCount: 5 })).toEqual([room]);
   });
 

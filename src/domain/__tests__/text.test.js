@@ -6,6 +6,7 @@ test.each([
   ['İPEK', 'ipek'],
   ['Søren Weiß', 'soren weiss'],
   ['Łukasz', 'lukasz'],
+  ['O’Brien', "o'brien"],
 ])('normalizeSearchText turns %s into %s', (text, expectedText) => {
   expect(normalizeSearchText(text)).toBe(expectedText);
 });

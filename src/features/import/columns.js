@@ -28,7 +28,7 @@ export const PRIMARY_FIELDS = ['unitName', 'guestName', 'checkIn', 'checkOut', '
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Returns a spreadsheet's name for the zero-based `columnIndex`: A to Z, then AA. */
-export function formatColumnLetters(columnIndex) {
+function formatColumnLetters(columnIndex) {
   const prefixIndex = Math.floor(columnIndex / LETTERS.length) - 1;
   const prefix = prefixIndex < 0 ? '' : formatColumnLetters(prefixIndex);
   return prefix + LETTERS[columnIndex % LETTERS.length];

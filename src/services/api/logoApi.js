@@ -14,8 +14,6 @@ export function uploadLogo(apiClient, file) {
     method: 'PUT',
     url: LOGO_PATH,
     data: formData,
-    // Outside a browser, axios would otherwise send the form as URL-encoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
   });
 }

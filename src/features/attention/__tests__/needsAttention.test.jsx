@@ -51,7 +51,7 @@ test('discarding the last rejected edit leaves nothing to attend to', async () =
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
 
-test('a double booking shows in the banner', async () => {
+test('a conflict shows in the banner', async () => {
   const reservation = buildReservation({ unitId: unit.id, hasConflict: true });
 
   await renderApp({

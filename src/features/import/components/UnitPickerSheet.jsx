@@ -46,7 +46,7 @@ export default function UnitPickerSheet({
     setSelected(listedUnit?.name ?? name, true);
   }
 
-  function leaveOut() {
+  function excludeUnit() {
     onClose();
     onLeaveOut();
   }
@@ -84,7 +84,7 @@ export default function UnitPickerSheet({
       onPress={() => submitNames(selectedNames)}
     />
   ) : (
-    onLeaveOut && <Button variant="outline" label="Leave these rows out" onPress={leaveOut} />
+    onLeaveOut && <Button variant="outline" label="Leave these rows out" onPress={excludeUnit} />
   );
 
   return (
