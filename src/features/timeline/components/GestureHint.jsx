@@ -8,7 +8,7 @@ import { useStyles } from '../../../contexts/ThemeContext.jsx';
 
 const TIPS = [
   { icon: 'add-circle-outline', text: 'Hold and drag over free nights to book' },
-  { icon: 'move-outline', text: 'Hold a stay to move it, or an end to resize it' },
+  { icon: 'move-outline', text: 'Hold a stay to move it, an end to resize it' },
   { icon: 'swap-vertical-outline', text: 'Hold a unit to reorder, swipe it right to edit' },
   { icon: 'arrow-down-outline', text: 'Pull down to jump to today' },
 ];
