@@ -79,7 +79,7 @@ test('gestures in progress', async ({ openApp }) => {
     { ...paolo, x: paolo.x + 110 },
   );
   await captureHoldAndDrag(
-    'timeline-swap',
+    'timeline-swap-rejected',
     await getPoint('Garden Villa', 2),
     await getPoint('Room 1', 2),
   );

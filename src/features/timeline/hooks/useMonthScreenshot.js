@@ -4,11 +4,8 @@ import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';
 import { useRecordReader } from '../../../hooks/useRecords.js';
 import { showToast } from '../../../utils/toasts.js';
+import { waitForPaint } from '../../../utils/waitForPaint.js';
 import { getMonthImageLayout, paginateUnits } from '../monthImageLayout.js';
-
-function waitForNextFrame() {
-  return new Promise((resolve) => requestAnimationFrame(resolve));
-}
 
 /**
  * `captureMonth(month)` saves the month to Photos, or shares it if permission is denied. While it
@@ -24,8 +21,7 @@ export function useMonthScreenshot() {
   async function capturePage(page) {
     await new Promise((resolve) => setImageProps({ ...page, ref: imageRef, onLayout: resolve }));
     // The layout event precedes the mounting of the native views.
-    await waitForNextFrame();
-    await waitForNextFrame();
+    await waitForPaint();
     const { pixelSize } = getMonthImageLayout(page.month, page.units.length);
     return viewCapture.captureView(imageRef, pixelSize);
   }
