@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { createReservationFormPage } from './pages/reservationFormPage.js';
 import { createTimelinePage } from './pages/timelinePage.js';
 import { expect, test } from './support/fixtures.js';
-import { runPython } from '../dev/server/python.js';
+import { readWorkbook } from '../test/readWorkbook.js';
 
 const DEVICE_OPTIONS = {
   now: new Date('2031-06-09T09:00:00+02:00'),
@@ -19,10 +21,6 @@ const KEN = {
   checkOut: '2031-06-15',
   nightlyFee: '50.00',
 };
-
-const PRINT_GUEST_COLUMN = `import json, sys, openpyxl
-sheet = openpyxl.load_workbook(sys.argv[1]).active
-print(json.dumps([cell.value for cell in sheet["B"]]))`;
 
 async function seedUnit(owner, name, reservations = []) {
   const unit = await owner.saveUnit({ name });
@@ -196,10 +194,9 @@ test('10. Export shares a workbook with a header and 2 rows', async ({ openApp, 
   await page.getByRole('button', { name: 'Export to Excel' }).click();
 
   const download = await downloadPromise;
-  const workbookPath = test.info().outputPath(download.suggestedFilename());
-  await download.saveAs(workbookPath);
-  const guestColumn = JSON.parse(await runPython(['-c', PRINT_GUEST_COLUMN, workbookPath]));
-  expect(guestColumn).toEqual(['Guest', 'Marta', 'Ken']);
+  const { rows } = await readWorkbook(await readFile(await download.path()));
+  expect(download.suggestedFilename()).toMatch(/\.xlsx$/);
+  expect(rows.map(([, guestName]) => guestName)).toEqual(['Guest', 'Marta', 'Ken']);
 });
 
 test('11. a third unit on the free tier opens Upgrade', async ({ openApp, owner }) => {

@@ -18,6 +18,14 @@ export function findTodayIndex(sortedReservations, today) {
   return Math.min(index, sortedReservations.length - 1);
 }
 
+/** Puts current and upcoming reservations first, and then past ones, latest first. */
+export function orderSearchResults(sortedReservations, today) {
+  const pastReservations = sortedReservations.filter(({ checkOut }) => checkOut < today);
+  return sortedReservations
+    .filter(({ checkOut }) => checkOut >= today)
+    .concat(pastReservations.reverse());
+}
+
 /** Returns the heading under which `reservation` is listed while the filter is `range`. */
 export function getSectionTitle(reservation, range, { formatMonth }) {
   return range && reservation.checkIn < range.start

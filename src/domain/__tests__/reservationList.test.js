@@ -1,5 +1,5 @@
 import { buildFormatter, buildReservation } from '../../../test/builders.js';
-import { findTodayIndex, getSectionTitle } from '../reservationList.js';
+import { findTodayIndex, getSectionTitle, orderSearchResults } from '../reservationList.js';
 
 const reservations = [
   buildReservation({ checkIn: '2031-05-28', checkOut: '2031-06-02' }),
@@ -23,4 +23,10 @@ test.each([
   [{ start: '2031-05-29', end: '2031-06-30' }, 'Arrived earlier · not in totals'],
 ])('with the range %j, a check-in on 28 May is under "%s"', (range, expectedTitle) => {
   expect(getSectionTitle(reservations[0], range, buildFormatter())).toBe(expectedTitle);
+});
+
+test('search results list upcoming reservations, then past ones from the latest', () => {
+  const checkIns = orderSearchResults(reservations, '2031-06-15').map(({ checkIn }) => checkIn);
+
+  expect(checkIns).toEqual(['2031-06-20', '2031-06-10', '2031-05-28']);
 });

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
@@ -10,6 +12,8 @@ import { listFreeUnits, listNearbyOffers } from '../../../domain/availability.js
 import { countNights } from '../../../domain/dates.js';
 import { MAX_NIGHT_COUNT } from '../../../domain/limits.js';
 import { useReservationsByUnitId, useUnits } from '../../../hooks/useRecords.js';
+
+const VISIBLE_ROW_COUNT = 6;
 
 function FreeUnitRow({ unit, nightCount, onBook }) {
   const { formatMoney } = useFormatter();
@@ -56,6 +60,8 @@ export default function AvailabilityResults({ checkIn, checkOut, guestCount, onB
   const units = useUnits();
   const reservationsByUnitId = useReservationsByUnitId();
   const { formatCount } = useFormatter();
+  // The rows that fit in the sheet paint first, and the rest follow in a background render.
+  const rowLimit = useDeferredValue(Infinity, VISIBLE_ROW_COUNT);
 
   const nightCount = countNights(checkIn, checkOut);
   if (nightCount > MAX_NIGHT_COUNT) {
@@ -64,7 +70,10 @@ export default function AvailabilityResults({ checkIn, checkOut, guestCount, onB
 
   const query = { units, reservationsByUnitId, checkIn, checkOut, guestCount };
   const freeUnits = listFreeUnits(query);
-  const nearbyOffers = listNearbyOffers({ ...query, today });
+  const nearbyOffers = listNearbyOffers({ ...query, today }).slice(
+    0,
+    Math.max(0, rowLimit - freeUnits.length),
+  );
   const party = guestCount > 0 ? ` for ${formatCount(guestCount, 'guest')}` : '';
 
   return (
@@ -76,7 +85,7 @@ export default function AvailabilityResults({ checkIn, checkOut, guestCount, onB
           title={`${formatCount(freeUnits.length, 'unit')} free for ${formatCount(nightCount, 'night')}`}
         >
           <RowGroup>
-            {freeUnits.map((unit) => (
+            {freeUnits.slice(0, rowLimit).map((unit) => (
               <FreeUnitRow
                 key={unit.id}
                 unit={unit}

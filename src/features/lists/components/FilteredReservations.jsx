@@ -49,9 +49,10 @@ export default function FilteredReservations({
       }
     >
       {listedReservations.length > 0 ? (
-        // The key positions the list at today again whenever a filter changes.
+        // The key positions the list at today again when the range changes or a search ends.
         <ReservationList
-          key={JSON.stringify([range, query])}
+          key={JSON.stringify([range, Boolean(query)])}
+          query={query}
           reservations={listedReservations}
           range={range}
         />

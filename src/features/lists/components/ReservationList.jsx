@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
 import ReservationRow from '../../../components/ReservationRow.jsx';
 import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
-import { findTodayIndex, getSectionTitle } from '../../../domain/reservationList.js';
+import {
+  findTodayIndex,
+  getSectionTitle,
+  orderSearchResults,
+} from '../../../domain/reservationList.js';
 import { useSplitLayout } from '../../../hooks/useSplitLayout.js';
 import { spacing } from '../../../styles/theme.js';
 
@@ -56,27 +60,46 @@ function SectionHeading({ title, style }) {
 
 /**
  * Lists `reservations` (at least one, ascending `checkIn`) by month, and mounts positioned at
- * today. The heading of the topmost row stays fixed above the list.
+ * today. The heading of the topmost row stays fixed above the list. The results of a `query` start
+ * at the top instead, so that a keystroke needs no seek.
  */
-export default function ReservationList({ reservations, range }) {
+export default function ReservationList({ reservations, range, query }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { height } = useWindowDimensions();
   const { gutter, listStyle } = useSplitLayout();
-  const page = usePagedRows(reservations, findTodayIndex(reservations, useToday()));
+  const today = useToday();
+  const listRef = useRef(null);
+  const isSearch = Boolean(query);
+  const rows = useMemo(
+    () => (isSearch ? orderSearchResults(reservations, today) : reservations),
+    [isSearch, reservations, today],
+  );
+  const page = usePagedRows(rows, isSearch ? 0 : findTodayIndex(rows, today));
+
+  useLayoutEffect(() => {
+    if (query) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [query]);
 
   // A list that fits on screen never scrolls to its anchor, so the rows above it are visible.
   const mayFitOnScreen = reservations.length <= MAX_VISIBLE_ROW_COUNT;
   const getTitle = useCallback(
-    (reservation) => getSectionTitle(reservation, range, formatter),
-    [range, formatter],
+    (reservation) => {
+      const title = getSectionTitle(reservation, range, formatter);
+      return isSearch && reservation.checkOut < today ? `Past · ${title}` : title;
+    },
+    [range, formatter, isSearch, today],
   );
-  const [topTitle, setTopTitle] = useState(null);
+  const [scrolledHeading, setScrolledHeading] = useState(null);
   const initialTitle = getTitle(page.rows[mayFitOnScreen ? 0 : page.anchorIndex]);
+  const topTitle =
+    scrolledHeading && scrolledHeading.query === query ? scrolledHeading.title : initialTitle;
 
   function updateTopTitle({ viewableItems: [topRow] }) {
     if (topRow?.item) {
-      setTopTitle(getTitle(topRow.item));
+      setScrolledHeading({ query, title: getTitle(topRow.item) });
     }
   }
 
@@ -102,14 +125,16 @@ export default function ReservationList({ reservations, range }) {
 
   return (
     <>
-      <SectionHeading title={topTitle ?? initialTitle} style={{ marginHorizontal: gutter }} />
+      <SectionHeading title={topTitle} style={{ marginHorizontal: gutter }} />
       <FlashList
+        ref={listRef}
         data={page.rows}
         keyExtractor={getReservationId}
         renderItem={renderRow}
         ItemSeparatorComponent={renderSeparator}
         initialScrollIndex={page.anchorIndex}
         drawDistance={mayFitOnScreen ? 2 * height : undefined}
+        maintainVisibleContentPosition={{ disabled: isSearch }}
         onStartReached={page.addEarlierRows}
         onStartReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
         onEndReached={page.addLaterRows}
