@@ -12,6 +12,8 @@ import {
 } from './windowing.js';
 
 const SCROLL_IDLE_MS = 120;
+/** Points per scroll event above which no name can be read, so labels need not follow. */
+const FAST_SCROLL_DISTANCE = 12;
 
 /**
  * Tracks the grid's two scroll views outside React, and keeps these fields of `store` current. Each
@@ -19,7 +21,7 @@ const SCROLL_IDLE_MS = 120;
  * - `range`: all dates of the grid.
  * - `mountedRange`, `mountedRows`: the dates and rows that have views.
  * - `focusDate`: the date whose month the toolbar names.
- * - `firstCellX`: the cell edge nearest to the left edge of the viewport.
+ * - `firstCellX`: the cell edge nearest to the left edge of the viewport; `null` in a fast scroll.
  * - `idleCellX`: the `firstCellX` at which scrolling last stopped.
  * - `isJumping`: whether the app, rather than the owner, scrolled last.
  * - `isAtTop`: whether the first row is at the top.
@@ -35,6 +37,7 @@ export function createViewport(store, { periodRange: initialRange, date: initial
   /** The target of the last programmatic scroll, until the owner scrolls. */
   let jumpX = null;
   let idleTimeoutId = null;
+  let isScrollingFast = false;
 
   const getRange = () => store.getState().range;
   const getTargetX = () => jumpX ?? offset.x;
@@ -48,11 +51,16 @@ export function createViewport(store, { periodRange: initialRange, date: initial
       ...state,
       isJumping: jumpX !== null,
       isAtTop: offset.y < 1,
-      firstCellX: getFirstCellX(),
-      mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan.x, state.range),
+      firstCellX: isScrollingFast ? null : getFirstCellX(),
+      mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan, state.range),
       mountedRows: getMountedRows(offset.y, viewportSize.height, overscan.y),
     };
     store.setState(replaceEqualDeep(store.getState(), nextState), true);
+  }
+
+  function handleScrollEnd() {
+    isScrollingFast = false;
+    publishState({ idleCellX: getFirstCellX() });
   }
 
   /** Animates only the last part of a long jump, where the dates are mounted. */
@@ -151,12 +159,10 @@ export function createViewport(store, { periodRange: initialRange, date: initial
       if (jumpX !== null && Math.abs(x - jumpX) > Math.max(1, Math.abs(offset.x - jumpX))) {
         jumpX = null;
       }
+      isScrollingFast = jumpX === null && Math.abs(x - offset.x) > FAST_SCROLL_DISTANCE;
       offset.x = x;
       clearTimeout(idleTimeoutId);
-      idleTimeoutId = setTimeout(
-        () => publishState({ idleCellX: getFirstCellX() }),
-        SCROLL_IDLE_MS,
-      );
+      idleTimeoutId = setTimeout(handleScrollEnd, SCROLL_IDLE_MS);
       publishState(
         jumpX === null && { focusDate: getFocusDate(x, viewportSize.width, getRange()) },
       );

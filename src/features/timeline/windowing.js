@@ -3,9 +3,9 @@ import { DAY_WIDTH, getDateAt, getRangeWidth, ROW_HEIGHT } from './geometry.js';
 
 /** Distance from the left edge of the viewport to the cell of the focus date. */
 export const FOCUS_X = 2 * DAY_WIDTH;
-/** How far beyond each edge of the viewport views stay mounted. */
-export const OVERSCAN = { x: 7 * DAY_WIDTH, y: 3 * ROW_HEIGHT };
-export const NO_OVERSCAN = { x: 0, y: 0 };
+/** How far beyond each edge of the viewport views stay mounted, and in what steps dates mount. */
+export const OVERSCAN = { x: 7 * DAY_WIDTH, y: 2 * ROW_HEIGHT, tileWidth: 21 * DAY_WIDTH };
+export const NO_OVERSCAN = { x: 0, y: 0, tileWidth: DAY_WIDTH };
 
 /**
  * Returns the date that determines the month in the toolbar. Near either end of `range` its cell
@@ -18,12 +18,12 @@ export function getFocusDate(offsetX, viewportWidth, range) {
   return getDateAt(offsetX + focusX + DAY_WIDTH / 2, range);
 }
 
-/** Advances one date at a time, which keeps each render during a scroll short. */
-export function getMountedRange(offsetX, viewportWidth, overscanX, range) {
-  const cellX = Math.floor(offsetX / DAY_WIDTH) * DAY_WIDTH;
+/** Advances a tile at a time, so that most frames of a scroll render nothing. */
+export function getMountedRange(offsetX, viewportWidth, { x: overscanX, tileWidth }, range) {
+  const tileX = Math.floor(offsetX / tileWidth) * tileWidth;
   return {
-    start: getDateAt(cellX - overscanX, range),
-    end: getDateAt(cellX + DAY_WIDTH + viewportWidth + overscanX, range),
+    start: getDateAt(tileX - overscanX, range),
+    end: getDateAt(tileX + tileWidth + viewportWidth + overscanX, range),
   };
 }
 

@@ -29,7 +29,8 @@ function StickyView({ left, width, children }) {
  */
 export default function StickyBarLabel({ left, width, ...labelProps }) {
   const stickyWidth = useTimelineState(({ firstCellX, idleCellX }) => {
-    if (width === DAY_WIDTH || firstCellX < left || firstCellX > left + width) {
+    const isAtEdge = firstCellX !== null && firstCellX >= left && firstCellX <= left + width;
+    if (width === DAY_WIDTH || !isAtEdge) {
       return null;
     }
     return firstCellX < idleCellX ? width : clamp(left + width - idleCellX, DAY_WIDTH, width);
