@@ -50,7 +50,7 @@ const test = baseTest.extend({
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getField = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
 
-test.describe('booking', () => {
+test.describe('selecting nights', () => {
   test('a tap on a free cell opens the form with its unit and date', async ({ openTimeline }) => {
     const { page, timeline } = await openTimeline();
 

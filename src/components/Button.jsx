@@ -33,6 +33,7 @@ export default function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
+      disabledStyle={isLoading ? styles.loading : undefined}
       hitSlop={isCompact ? theme.spacing.xs : 0}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
       {...touchableProps}
@@ -68,5 +69,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     danger: { backgroundColor: colors.dangerFill },
     tinted: { backgroundColor: colors.tint },
     outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+    loading: { opacity: 0.85 },
     label: { flexShrink: 1, textAlign: 'center' },
   });

@@ -59,7 +59,7 @@ const createStyles = ({ colors, radii, shadows }) =>
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radii.card,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.raisedSurface,
       boxShadow: shadows.raised,
     },
     passiveCard: { pointerEvents: 'none' },

@@ -20,7 +20,7 @@ function clampDate(date, minDate, maxDate) {
 }
 
 /** Returns `{ rowIndex, unitId, unitReservations, date, reservation }` for the nearest cell. */
-export function getCellAt(point, { range, units, reservationsByUnitId }) {
+function getCellAt(point, { range, units, reservationsByUnitId }) {
   const rowIndex = getRowIndexAt(point.y, units.length);
   const unitId = units[rowIndex].id;
   const unitReservations = reservationsByUnitId.get(unitId) ?? [];

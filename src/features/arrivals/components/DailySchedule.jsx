@@ -13,12 +13,17 @@ import { useReservations, useUnitsById } from '../../../hooks/useRecords.js';
 
 function ReservationSection({ title, reservations, getNote }) {
   const navigation = useNavigation();
+  const unitsById = useUnitsById();
+  const getSortOrder = ({ unitId }) => unitsById.get(unitId)?.sortOrder ?? 0;
+  const sortedReservations = [...reservations].sort(
+    (first, second) => getSortOrder(first) - getSortOrder(second),
+  );
   if (reservations.length === 0) {
     return null;
   }
   return (
     <Section title={`${title} · ${reservations.length}`}>
-      {reservations.map((reservation) => (
+      {sortedReservations.map((reservation) => (
         <ReservationRow
           key={reservation.id}
           reservation={reservation}

@@ -2,6 +2,7 @@ import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import ListSkeleton from '../../../components/ListSkeleton.jsx';
 import Notice from '../../../components/Notice.jsx';
+import NoticeButton from '../../../components/NoticeButton.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';
@@ -25,7 +26,7 @@ function UnitCalendars({ unitId, onConnect }) {
     <ScrollContent>
       {isOnline ? (
         <Notice message={error?.message}>
-          <Button isCompact variant="outline" label="Try again" onPress={reloadCalendars} />
+          <NoticeButton label="Try again" onPress={reloadCalendars} />
         </Notice>
       ) : (
         <Notice

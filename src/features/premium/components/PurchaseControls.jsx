@@ -1,8 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { Fragment } from 'react';
 
 import Button from '../../../components/Button.jsx';
+import FieldRow from '../../../components/FieldRow.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';
+import { useLayout } from '../../../hooks/useLayout.js';
 
 const NOTICES_BY_STATUS = {
   pending: {
@@ -24,6 +27,7 @@ const NOTICES_BY_STATUS = {
 /** Buy and Restore. Calls `onPurchased(productId)` when the store confirms either. */
 export default function PurchaseControls({ onPurchased }) {
   const { billing } = useServices();
+  const ButtonLayout = useLayout().isPhoneLandscape ? FieldRow : Fragment;
   const productQuery = useQuery({
     queryKey: ['premiumProduct'],
     queryFn: () => billing.getProduct(),
@@ -47,21 +51,24 @@ export default function PurchaseControls({ onPurchased }) {
   return (
     <>
       <Notice {...NOTICES_BY_STATUS[product === null ? 'unavailable' : transactionStatus]} />
-      <Button
-        label={product ? `Buy for ${product.priceText}` : 'Buy'}
-        disabled={isDisabled}
-        isLoading={
-          productQuery.isPending || (transaction.isPending && transaction.variables === 'buy')
-        }
-        onPress={() => transaction.mutate('buy')}
-      />
-      <Button
-        variant="text"
-        label="Restore purchase"
-        disabled={isDisabled}
-        isLoading={transaction.isPending && transaction.variables === 'restore'}
-        onPress={() => transaction.mutate('restore')}
-      />
+      <ButtonLayout>
+        {' '}
+        <Button
+          label={product ? `Buy for ${product.priceText}` : 'Buy'}
+          disabled={isDisabled}
+          isLoading={
+            productQuery.isPending || (transaction.isPending && transaction.variables === 'buy')
+          }
+          onPress={() => transaction.mutate('buy')}
+        />
+        <Button
+          variant="text"
+          label="Restore purchase"
+          disabled={isDisabled}
+          isLoading={transaction.isPending && transaction.variables === 'restore'}
+          onPress={() => transaction.mutate('restore')}
+        />
+      </ButtonLayout>
     </>
   );
 }

@@ -43,8 +43,8 @@ export default function UpgradeScreen({ navigation, route }) {
 
   function handlePurchase(productId) {
     grantPremium(productId);
-    showToast({ type: 'success', message: 'Premium is unlocked. Thank you!' });
     if (gatedFeature && navigation.isFocused()) {
+      showToast({ type: 'success', message: 'Premium is unlocked. Thank you!' });
       navigation.goBack();
       runGatedAction();
     }

@@ -48,7 +48,7 @@ test('a cancelled reservation has no bar', async () => {
   expect(screen.queryByText('Ken Ito')).toBeNull();
 });
 
-test('both bars of a double booking are marked', async () => {
+test('both bars of a conflict are marked', async () => {
   await renderTimeline({ reservations: [marta, { ...ken, unitId: villa.id, hasConflict: true }] });
 
   expect(await screen.findAllByRole('button', { name: /3 nights, double booked$/ })).toHaveLength(

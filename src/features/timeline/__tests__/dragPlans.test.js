@@ -96,7 +96,7 @@ test('a touch below the last row starts nothing', () => {
   expect(findDragOrigin(getPoint([3, 11]), buildGrid())).toBeNull();
 });
 
-test('a touch on a double booking finds the bar of its lane', () => {
+test('a touch on a conflict finds the bar of its lane', () => {
   const duplicate = { ...marta, id: 'duplicate' };
   const grid = buildGrid([marta, duplicate]);
 
