@@ -61,8 +61,8 @@ test('2. nights, total and the bar follow from the dates and the fee', async ({
   await timeline.tapCell('Loft', '2031-06-10');
   await form.fillFields(MARTA);
 
-  await expect(form.summary).toContainText('3 nights');
-  await expect(form.summary).toContainText('€240.00');
+  await expect(device.page.getByText('3 nights × €80.00')).toBeVisible();
+  await expect(device.page.getByText('€240.00')).toBeVisible();
   await form.saveReservation();
   expect(await timeline.readBarNights('Marta')).toEqual({
     firstNight: '2031-06-10',

@@ -42,6 +42,25 @@ test('a long list opens at today and scrolls to both of its ends', async ({ open
   await scrollUntilInViewport(page, getReservationRow(page, 'Guest 600'), 20_000);
 });
 
+test('a list that fits on screen shows its first row under its own month', async ({
+  openApp,
+  owner,
+}) => {
+  const unit = await owner.saveUnit();
+  for (let day = 10; day < 19; day += 1) {
+    const dates = { checkIn: `2025-03-${day}`, checkOut: `2025-03-${day + 1}` };
+    await owner.saveReservation({ unitId: unit.id, guestName: `Guest ${day}`, ...dates });
+  }
+  await owner.saveReservation({ unitId: unit.id, checkIn: TODAY, checkOut: '2025-06-13' });
+  const contextOptions = { viewport: { width: 820, height: 1280 } };
+  const { page, openMenuEntry } = await openApp({ now: NOW, contextOptions });
+
+  await openMenuEntry('All reservations');
+
+  await expect(getReservationRow(page, 'Guest 10')).toBeInViewport();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['March 2025', 'June 2025']);
+});
+
 test('a search whose matches are all past shows the latest one', async ({ openApp, owner }) => {
   await seedLongHistory(owner);
   const { page, openMenuEntry } = await openApp({ now: NOW });

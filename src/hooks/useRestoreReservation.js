@@ -1,8 +1,8 @@
+import { useRecordActions } from './useRecordActions.js';
+import { useRecordReader } from './useRecords.js';
 import { useFormatter } from '../contexts/LocaleContext.jsx';
 import { describeOverlap, findOverlappingReservation } from '../domain/overlap.js';
 import { showStorageFailure, showToast } from '../utils/toasts.js';
-import { useRecordActions } from './useRecordActions.js';
-import { useRecordReader } from './useRecords.js';
 
 /**
  * Returns `restoreReservation(reservation)`, which undoes a deletion and reports the outcome in a

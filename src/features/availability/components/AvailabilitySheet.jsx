@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import AvailabilityResults from './AvailabilityResults.jsx';
 import DateRangePicker from '../../../components/calendar/DateRangePicker.jsx';
 import FieldRow from '../../../components/FieldRow.jsx';
 import PickerField from '../../../components/PickerField.jsx';
@@ -8,7 +9,6 @@ import Sheet from '../../../components/Sheet.jsx';
 import Stepper from '../../../components/Stepper.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { MAX_PERSON_COUNT } from '../../../domain/limits.js';
-import AvailabilityResults from './AvailabilityResults.jsx';
 
 const SHEET_HEIGHT = 600;
 

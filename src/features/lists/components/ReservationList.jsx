@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
 import ReservationRow from '../../../components/ReservationRow.jsx';
@@ -17,29 +17,26 @@ import { spacing } from '../../../styles/theme.js';
 const INITIAL_PAGE_SIZE = 50;
 const PAGE_GROWTH_FACTOR = 4;
 const PAGE_THRESHOLD_IN_SCREENS = 2;
-/** The most rows that fit on a tablet without scrolling. */
-const MAX_VISIBLE_ROW_COUNT = 15;
 const VIEWABILITY_CONFIG = {
   itemVisiblePercentThreshold: 15,
   minimumViewTime: 0,
-  waitForInteraction: true,
 };
 
 const getReservationId = (reservation) => reservation.id;
 
 /**
- * Returns the slice of `rows` around `anchorIndex`, which grows towards either end on request.
- * FlashList lays out every row of its `data` several times while it seeks `initialScrollIndex`.
+ * Returns a slice of `rows` that starts at `anchorIndex` and grows towards either end on request.
+ * It replaces FlashList's `initialScrollIndex`, which is slow and can leave a gap after that row.
  */
 function usePagedRows(rows, anchorIndex) {
-  const [earlierCount, setEarlierCount] = useState(INITIAL_PAGE_SIZE);
+  const [earlierCount, setEarlierCount] = useState(0);
   const [laterCount, setLaterCount] = useState(INITIAL_PAGE_SIZE);
   const startIndex = Math.max(0, anchorIndex - earlierCount);
   const endIndex = Math.min(rows.length, anchorIndex + laterCount);
   return {
     rows: useMemo(() => rows.slice(startIndex, endIndex), [rows, startIndex, endIndex]),
-    anchorIndex: anchorIndex - startIndex,
-    addEarlierRows: () => setEarlierCount(earlierCount * PAGE_GROWTH_FACTOR),
+    addEarlierRows: () =>
+      setEarlierCount(Math.max(INITIAL_PAGE_SIZE, earlierCount * PAGE_GROWTH_FACTOR)),
     addLaterRows: () => setLaterCount(laterCount * PAGE_GROWTH_FACTOR),
   };
 }
@@ -66,7 +63,6 @@ function SectionHeading({ title, style }) {
 export default function ReservationList({ reservations, range, query }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { height } = useWindowDimensions();
   const { gutter, listStyle } = useSplitLayout();
   const today = useToday();
   const listRef = useRef(null);
@@ -83,8 +79,6 @@ export default function ReservationList({ reservations, range, query }) {
     }
   }, [query]);
 
-  // A list that fits on screen never scrolls to its anchor, so the rows above it are visible.
-  const mayFitOnScreen = reservations.length <= MAX_VISIBLE_ROW_COUNT;
   const getTitle = useCallback(
     (reservation) => {
       const title = getSectionTitle(reservation, range, formatter);
@@ -92,14 +86,13 @@ export default function ReservationList({ reservations, range, query }) {
     },
     [range, formatter, isSearch, today],
   );
-  const [scrolledHeading, setScrolledHeading] = useState(null);
-  const initialTitle = getTitle(page.rows[mayFitOnScreen ? 0 : page.anchorIndex]);
-  const topTitle =
-    scrolledHeading && scrolledHeading.query === query ? scrolledHeading.title : initialTitle;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [viewableTitle, setViewableTitle] = useState(null);
+  const topTitle = (isScrolled && viewableTitle) || getTitle(page.rows[0]);
 
   function updateTopTitle({ viewableItems: [topRow] }) {
     if (topRow?.item) {
-      setScrolledHeading({ query, title: getTitle(topRow.item) });
+      setViewableTitle(getTitle(topRow.item));
     }
   }
 
@@ -132,8 +125,6 @@ export default function ReservationList({ reservations, range, query }) {
         keyExtractor={getReservationId}
         renderItem={renderRow}
         ItemSeparatorComponent={renderSeparator}
-        initialScrollIndex={page.anchorIndex}
-        drawDistance={mayFitOnScreen ? 2 * height : undefined}
         maintainVisibleContentPosition={{ disabled: isSearch }}
         onStartReached={page.addEarlierRows}
         onStartReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
@@ -141,6 +132,7 @@ export default function ReservationList({ reservations, range, query }) {
         onEndReachedThreshold={PAGE_THRESHOLD_IN_SCREENS}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={updateTopTitle}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={listStyle}
