@@ -63,6 +63,14 @@ export function createViewport(store, { periodRange: initialRange, date: initial
     publishState({ idleCellX: getFirstCellX() });
   }
 
+  /** Waits in two halves, because a single timer would also expire during one long render. */
+  function restartIdleTimer() {
+    clearTimeout(idleTimeoutId);
+    idleTimeoutId = setTimeout(() => {
+      idleTimeoutId = setTimeout(handleScrollEnd, SCROLL_IDLE_MS / 2);
+    }, SCROLL_IDLE_MS / 2);
+  }
+
   /** Animates only the last part of a long jump, where the dates are mounted. */
   function scrollToJumpTarget() {
     const animatedDistance = store.getState().isMotionEnabled ? OVERSCAN.x : 0;
@@ -161,8 +169,7 @@ export function createViewport(store, { periodRange: initialRange, date: initial
       }
       isScrollingFast = jumpX === null && Math.abs(x - offset.x) > FAST_SCROLL_DISTANCE;
       offset.x = x;
-      clearTimeout(idleTimeoutId);
-      idleTimeoutId = setTimeout(handleScrollEnd, SCROLL_IDLE_MS);
+      restartIdleTimer();
       publishState(
         jumpX === null && { focusDate: getFocusDate(x, viewportSize.width, getRange()) },
       );
