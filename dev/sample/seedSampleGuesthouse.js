@@ -9,14 +9,21 @@ import { requestApi } from '../server/requestApi.js';
 /** Older reservations are sent as one import, which is much faster than a request for each. */
 const RECENT_DAY_COUNT = 14;
 
-/** Resolves with null when the account already exists. */
+/** Resolves with null when a fully seeded account exists. An interrupted seed starts again. */
 async function registerSampleAccount(apiUrl) {
+  const registerAccount = () => requestApi({ apiUrl }, 'POST', '/auth/register', SAMPLE_LOGIN);
   try {
-    return await requestApi({ apiUrl }, 'POST', '/auth/register', SAMPLE_LOGIN);
+    return await registerAccount();
   } catch (error) {
-    if (error.status === 409) return null;
-    throw error;
+    if (error.status !== 409) throw error;
   }
+
+  const client = { apiUrl, ...(await requestApi({ apiUrl }, 'POST', '/auth/login', SAMPLE_LOGIN)) };
+  // The seed writes the settings last. A write older than any other returns the stored record.
+  const settings = await requestApi(client, 'PUT', '/settings', { updatedAt: new Date(0) });
+  if (Date.parse(settings.updatedAt) > 0) return null;
+  await requestApi(client, 'POST', '/auth/account-deletion', SAMPLE_LOGIN);
+  return registerAccount();
 }
 
 function toImportRow({ reservation, payments }, index) {
@@ -45,7 +52,6 @@ export async function seedSampleGuesthouse(apiUrl) {
   const request = (...args) => requestApi({ apiUrl, ...session }, ...args);
   const putRecord = (path, record) => request('PUT', path, { ...record, updatedAt: now });
 
-  await putRecord('/settings', SAMPLE_SETTINGS);
   for (const unit of units) await putRecord(`/units/${unit.id}`, unit);
   await request('POST', '/imports', {
     id: randomUUID(),
@@ -57,4 +63,5 @@ export async function seedSampleGuesthouse(apiUrl) {
     await putRecord(`/reservations/${entry.reservation.id}`, entry.reservation);
     for (const payment of entry.payments) await putRecord(`/payments/${payment.id}`, payment);
   }
+  await putRecord('/settings', SAMPLE_SETTINGS);
 }

@@ -9,17 +9,16 @@ import { DEFAULT_EXPO_PORT, linkChildProcess, startDevServer } from '../server/s
 async function startServerAndApp() {
   const expoPort = await readFreePort('EXPO_PORT', DEFAULT_EXPO_PORT);
   const apiPort = await startDevServer();
+  const env = { ...process.env, EXPO_PUBLIC_API_PORT: apiPort };
+  linkChildProcess(spawn('expo', ['start', 'dev', '--port', expoPort], { env, stdio: 'inherit' }));
+  await seedSampleGuesthouse(`http://127.0.0.1:${apiPort}`);
   console.log(`
+The sample guesthouse is ready.
   Browser:   http://localhost:${expoPort} (Alt+S shakes, Alt+R lists reminders)
   Phone:     scan Expo's QR code, on the same network
   Email:     ${SAMPLE_LOGIN.email}
   Password:  ${SAMPLE_LOGIN.password}
 `);
-
-  const env = { ...process.env, EXPO_PUBLIC_API_PORT: apiPort };
-  linkChildProcess(spawn('expo', ['start', 'dev', '--port', expoPort], { env, stdio: 'inherit' }));
-  await seedSampleGuesthouse(`http://127.0.0.1:${apiPort}`);
-  console.log('The sample guesthouse is ready.');
 }
 
 try {
