@@ -58,7 +58,7 @@ export function putFeed(owner, unit, { url }) {
 }
 
 /** Waits until the worker has finished the requested poll of the stored feed. */
-export async function waitForPoll(owner, { id, unitId }) {
+async function waitForPoll(owner, { id, unitId }) {
   async function fetchFeed() {
     const { calendarFeeds } = await owner.request('GET', `/units/${unitId}/calendars`);
     return calendarFeeds.find((feed) => feed.id === id);

@@ -7,7 +7,7 @@ export function getPlacement({ id, unitId, checkIn, checkOut }) {
   return { id, unitId, checkIn, checkOut };
 }
 
-export function isSamePlacement(first, second) {
+function isSamePlacement(first, second) {
   return ['unitId', 'checkIn', 'checkOut'].every((field) => first[field] === second[field]);
 }
 
