@@ -35,7 +35,10 @@ test('dragging a handle on the Units screen reorders the units', async ({ openAp
   const { page, touch, openMenuEntry } = await openApp();
   await openMenuEntry('Units');
   const handles = page.getByTestId('unit-handle');
-  await handles.last().click({ trial: true });
+  // `Sortable.Grid` ignores touches until it has measured its rows and positioned each absolutely.
+  await page
+    .locator('[style*="position: absolute"]', { has: handles, hasNotText: 'Loft' })
+    .waitFor();
 
   await touch.holdAndDrag(handles.last(), handles.first());
 
