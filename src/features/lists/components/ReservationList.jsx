@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.jsx';
 import ReservationRow from '../../../components/ReservationRow.jsx';
+import VirtualList from '../../../components/VirtualList.jsx';
 import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
 import {
   findTodayIndex,
@@ -119,7 +119,7 @@ export default function ReservationList({ reservations, range, query }) {
   return (
     <>
       <SectionHeading title={topTitle} style={{ marginHorizontal: gutter }} />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={page.rows}
         keyExtractor={getReservationId}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import UnitOccupancyCard from './UnitOccupancyCard.jsx';
+import VirtualList from '../../../components/VirtualList.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
 import { listMonthWeeks } from '../../../domain/dates.js';
 import { useSplitLayout } from '../../../hooks/useSplitLayout.js';
@@ -29,7 +29,7 @@ export default function UnitOccupancyList({ entries, month }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={getUnitId}
       renderItem={renderCard}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import ExcludedAmounts from './ExcludedAmounts.jsx';
@@ -7,6 +6,7 @@ import UnitRevenueRow from './UnitRevenueRow.jsx';
 import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
+import VirtualList from '../../../components/VirtualList.jsx';
 import { useSplitLayout } from '../../../hooks/useSplitLayout.js';
 import { spacing } from '../../../styles/theme.js';
 
@@ -33,7 +33,7 @@ export default function UnitRevenueList({ ref, revenue, selectedKey, onSelect })
   const { entries, revenueCents, tentativeCents, retainedCents } = revenue;
 
   return (
-    <FlashList
+    <VirtualList
       ref={ref}
       data={revenueCents > 0 ? entries : []}
       renderItem={({ item, index }) => (
