@@ -15,6 +15,8 @@ class Owner(AbstractBaseUser):
     sync_cursor = models.DateTimeField(default=timezone.now)
     # Changes after a restore from backup, which invalidates the cursors that devices hold.
     sync_epoch = models.UUIDField(default=uuid4)
+    # The last count of undeleted reservations plus one for each record of any model saved since.
+    reservation_count_upper_bound = models.PositiveBigIntegerField(default=0, db_default=0)
 
     objects: ClassVar[BaseUserManager[Self]] = BaseUserManager()
 

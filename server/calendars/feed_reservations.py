@@ -42,7 +42,7 @@ def apply_feed(
     if added_count := sum(
         isinstance(item, CreateReservation | RestoreReservation) for item in changes
     ):
-        check_reservation_limit(feed.owner_id, added_count=added_count)
+        check_reservation_limit(writer, added_count=added_count)
 
     links_by_id = {link.pk: link for link in links}
     previous_fields = {link.pk: _get_feed_fields(link.reservation) for link in links}

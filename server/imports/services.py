@@ -39,7 +39,7 @@ def create_batch(
         [row for row in import_rows if row.fingerprint not in imported_fingerprints], stored
     )
     check_overlaps(new_rows, stored)
-    check_reservation_limit(writer.owner.id, added_count=len(new_rows))
+    check_reservation_limit(writer, added_count=len(new_rows))
     writer.save_records([row.reservation for row in new_rows])
     writer.save_records([row.payment for row in new_rows if row.payment])
     return ImportBatch.objects.create(

@@ -21,7 +21,7 @@ def save_reservation(
         clean_reservation(reservation)
         reservation.unit = get_unit(writer.owner.id, reservation.unit_id)
         if stored is None or stored.deleted_at:
-            check_reservation_limit(writer.owner.id, added_count=1)
+            check_reservation_limit(writer, added_count=1)
 
     # An edit that holds the same nights as before saves even on either side of a conflict.
     if stored and _get_held_nights(stored) == _get_held_nights(reservation):
@@ -68,8 +68,14 @@ def clear_ended_conflicts(writer: RecordWriter, unit_ids: Collection[UUID]) -> N
             writer.save_record(reservation)
 
 
-def check_reservation_limit(owner_id: UUID, *, added_count: int) -> None:
-    if list_reservations(owner_id).count() + added_count > MAX_RESERVATION_COUNT:
+def check_reservation_limit(writer: RecordWriter, *, added_count: int) -> None:
+    """Count rows only when the upper bound exceeds the limit, because a count takes linear time."""
+    owner = writer.owner
+    if owner.reservation_count_upper_bound + added_count <= MAX_RESERVATION_COUNT:
+        return
+    reservation_count = list_reservations(owner.id).count()
+    owner.reservation_count_upper_bound = reservation_count
+    if reservation_count + added_count > MAX_RESERVATION_COUNT:
         raise LimitExceededError(f"You can have at most {MAX_RESERVATION_COUNT:,} reservations.")
 
 

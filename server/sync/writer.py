@@ -23,7 +23,7 @@ class RecordWriter:
         self.owner = owner
 
     def save_record(self, record: SyncedRecord) -> None:
-        self._assign_cursor(record)
+        self._register_write(record)
         record.save()
 
     def save_records(self, records: Sequence[SyncedRecord]) -> None:
@@ -34,7 +34,7 @@ class RecordWriter:
         if not records:
             return
         for record in records:
-            self._assign_cursor(record)
+            self._register_write(record)
         model = type(records[0])
         model._default_manager.bulk_create(
             records,
@@ -44,10 +44,11 @@ class RecordWriter:
             update_fields=[field.name for field in model._meta.fields if not field.primary_key],
         )
 
-    def _assign_cursor(self, record: SyncedRecord) -> None:
+    def _register_write(self, record: SyncedRecord) -> None:
         cursor = max(timezone.now(), self.owner.sync_cursor + timedelta(microseconds=1))
         record.owner_id = self.owner.id
         record.synced_at = self.owner.sync_cursor = cursor
+        self.owner.reservation_count_upper_bound += 1
 
 
 @contextmanager
@@ -61,5 +62,5 @@ def open_writer(owner_id: UUID) -> Iterator[RecordWriter]:
         initial_cursor = owner.sync_cursor
         yield RecordWriter(owner)
         if owner.sync_cursor != initial_cursor:
-            owner.save(update_fields=["sync_cursor"])
+            owner.save(update_fields=["sync_cursor", "reservation_count_upper_bound"])
             publish_change(owner.id, owner.sync_cursor)

@@ -80,10 +80,15 @@ def test_delete_ignores_deleted_reservations(api_client, unit):
     assert api_client.delete(f"/units/{unit.id}").status_code == 200
 
 
-def test_count_limit_rejects_a_new_unit_but_not_an_edit(api_client, unit, monkeypatch):
+def test_new_unit_is_rejected_at_the_limit(api_client, unit, monkeypatch):
     monkeypatch.setattr("units.services.MAX_UNIT_COUNT", 1)
 
     assert summarize_error(put_unit(api_client)) == (422, "limit_exceeded", [])
+
+
+def test_edit_saves_at_the_limit(api_client, unit, monkeypatch):
+    monkeypatch.setattr("units.services.MAX_UNIT_COUNT", 1)
+
     assert put_unit(api_client, unit.id).status_code == 200
 
 
