@@ -27,6 +27,10 @@ def test_feed_id_sets_the_offset_within_five_minutes(id_value, expected_time):
     assert f"{calculate_next_poll_time(UUID(int=id_value), 0, NOW):%T}" == expected_time
 
 
+def test_offset_less_than_a_minute_ahead_is_skipped():
+    assert f"{calculate_next_poll_time(UUID(int=1), 0, NOW):%T}" == "09:05:01"
+
+
 @pytest.mark.parametrize(("failure_count", "minutes"), [(1, 5), (2, 10), (3, 20), (9_999, 30)])
 def test_failures_lengthen_the_interval(failure_count, minutes):
     next_poll_time = calculate_next_poll_time(UUID(int=0), failure_count, NOW)
