@@ -38,6 +38,8 @@ def list_matchable_links(
     """
     is_released = Q(
         ~Q(reservation__status=ReservationStatus.CANCELLED),
+        # An adopted tombstone would hide a new event with its dates. Only a duplicate should.
+        Q(reservation__deleted_at=None) | Q(original__isnull=False),
         reservation__calendar_feed_id=None,
         reservation__booking_source=feed.booking_source,
     )

@@ -3,7 +3,12 @@ from datetime import date
 import pytest
 
 from calendars.tests.builders import build_calendar, build_event_lines
-from calendars.tests.factories import edit_reservation, get_feed_reservation, summarize_reservations
+from calendars.tests.factories import (
+    edit_reservation,
+    get_feed_reservation,
+    put_feed,
+    summarize_reservations,
+)
 from reservations.models import Reservation
 from reservations.tests.factories import ReservationFactory, put_reservation
 from units.tests.factories import UnitFactory
@@ -89,6 +94,16 @@ def test_flag_clears_in_another_unit(api_client, owner, conflicting_reservation,
 
 def test_duplicate_is_remembered(api_client, duplicate_body, poll_events):
     api_client.post("/reservation-duplicates", duplicate_body)
+
+    poll_events(OVERLAPPING_EVENT)
+
+    assert summarize_reservations() == ["06-10 06-13 confirmed"]
+
+
+def test_duplicate_is_remembered_by_a_new_feed(api_client, feed, duplicate_body, poll_events):
+    api_client.post("/reservation-duplicates", duplicate_body)
+    api_client.delete(f"/calendar-feeds/{feed.id}")
+    put_feed(api_client, feed.unit, feed.url)
 
     poll_events(OVERLAPPING_EVENT)
 

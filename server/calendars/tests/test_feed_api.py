@@ -4,7 +4,14 @@ import pytest
 
 from accounts.tests.factories import PASSWORD
 from calendars.models import CalendarFeed, FeedLink
-from calendars.tests.builders import build_calendar, build_event_lines, read_sample
+from calendars.tests.builders import (
+    AIRBNB_PRODUCT_ID,
+    BOOKING_COM_PRODUCT_ID,
+    GOOGLE_PRODUCT_ID,
+    build_calendar,
+    build_event_lines,
+    read_sample,
+)
 from calendars.tests.factories import (
     CalendarFeedFactory,
     edit_reservation,
@@ -176,6 +183,22 @@ def test_new_feed_adopts_a_reservation_that_moved_to_another_unit(
     poll_all_feeds()
 
     assert str(get_feed_reservation().calendar_feed_id) == new_feed_id
+
+
+@pytest.mark.parametrize(
+    "product_id", [AIRBNB_PRODUCT_ID, BOOKING_COM_PRODUCT_ID, GOOGLE_PRODUCT_ID]
+)
+def test_new_feed_imports_an_event_with_the_dates_of_a_deleted_reservation(
+    api_client, unit, feed, poll_events, product_id
+):
+    poll_events(build_event_lines(uid="first"), product_id=product_id)
+    api_client.delete(f"/calendar-feeds/{feed.id}")
+    api_client.delete(f"/reservations/{get_feed_reservation().id}")
+    put_feed(api_client, unit, feed.url)
+
+    poll_events(build_event_lines(uid="second"), product_id=product_id)
+
+    assert summarize_reservations() == ["06-10 06-13 confirmed"]
 
 
 def test_deleting_the_unit_deletes_its_feeds(api_client, unit, feed):
