@@ -2,6 +2,7 @@ import re
 from datetime import date, timedelta
 from enum import StrEnum
 from functools import lru_cache
+from itertools import dropwhile
 
 from imports.parsing.cells import Cell, format_text, list_words
 from imports.parsing.errors import AmbiguousCellError, InvalidCellError
@@ -13,6 +14,8 @@ SERIAL_EPOCH = date(1899, 12, 30)
 SERIAL_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
 COMPACT_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)")
 TIME_PATTERN = re.compile(r"(?<=[\sT])\d{1,2}[:h]\d\d.*", re.IGNORECASE)
+# The start of `2.-5.06.`, but not of `02-05-06`.
+DAY_RANGE_PATTERN = re.compile(r"\d\d?\.?\s*[-–—]\s*\d\d?[./]")
 TWO_DIGIT_YEAR_PIVOT = 70
 
 
@@ -65,6 +68,8 @@ def _split_date(text: str, date_order: DateOrder) -> tuple[str, str, str] | None
     if match := COMPACT_PATTERN.fullmatch(text):
         return match[1], match[2], match[3]
     words = list_words(TIME_PATTERN.sub("", text))
+    if _is_day_range(text, words):
+        return None
     months = [str(MONTH_NUMBERS[word]) for word in words if word in MONTH_NUMBERS]
     match [word for word in words if word.isdecimal()]:
         case [year, month, day] if len(year) == 4:
@@ -79,3 +84,10 @@ def _split_date(text: str, date_order: DateOrder) -> tuple[str, str, str] | None
         case [day, year] if months:
             return year, months[-1], day
     return None
+
+
+def _is_day_range(text: str, words: list[str]) -> bool:
+    """Whether the second of three numbers is a day, not a month, as in `2 to 5 June 2031`."""
+    has_month_name = any(word in MONTH_NUMBERS for word in dropwhile(str.isalpha, words))
+    has_three_numbers = sum(map(str.isdecimal, words)) == 3
+    return has_three_numbers and (has_month_name or DAY_RANGE_PATTERN.match(text) is not None)

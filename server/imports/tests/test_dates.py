@@ -16,6 +16,9 @@ AMBIGUOUS_FILE = "Check-in,Check-out\n03/04/2031,06/04/2031"
         "25. 3. 2031",
         "3/25/2031 3:00 PM",
         "Di, 25.03.2031",
+        "mar. 25/03/2031",
+        "25-03-2031",
+        "25 – 03 – 2031",
         "25-Mar-31",
         "March 25th, 2031",
         "2031-Mar-25",
@@ -34,6 +37,11 @@ def test_date_spelling_is_read(text):
 
 def test_weekday_is_not_read_as_march():
     assert preview_row({"Check-in": "mar. 1er avril 2031"})["checkIn"] == "2031-04-01"
+
+
+@pytest.mark.parametrize("text", ["2-5 June 2031", "du 2 au 5 juin 2031", "02.-05.06.", "2 – 5/06"])
+def test_range_of_days_is_not_read_as_day_and_month(text):
+    assert preview_row({"Check-in": text}, date_order="dayFirst")["checkIn"] is None
 
 
 @pytest.mark.parametrize(
