@@ -11,7 +11,7 @@ from imports.parsing.fields import Field, Marker
 from imports.parsing.fingerprints import build_fingerprint
 from imports.parsing.notation import infer_date_order, infer_decimal_separator
 from imports.parsing.numbers import DecimalSeparator
-from imports.parsing.parsed_rows import ParsedRow, ProblemCode
+from imports.parsing.parsed_rows import ParsedRow, Problem, ProblemCode
 from imports.parsing.row_parser import RowParser
 from imports.parsing.row_validation import list_rule_violations
 from imports.parsing.sheets import CSV_SHEET_NAME, read_sheets
@@ -136,6 +136,9 @@ def _get_reservation_key(table: Table, row: Row) -> str | int:
 def _add_instalment(reservation: ParsedRow, instalment: ParsedRow) -> None:
     reservation.total = (reservation.total or Decimal(0)) + (instalment.total or 0)
     reservation.problems.extend(instalment.problems)
+    if instalment.currency != reservation.currency:
+        message = "This reservation was paid out in more than one currency."
+        reservation.problems.append(Problem(ProblemCode.INVALID_AMOUNT, message))
 
 
 def _list_columns(table: Table, parsed_rows: list[ParsedRow]) -> list[Column]:

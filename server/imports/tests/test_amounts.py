@@ -105,6 +105,19 @@ def test_currency_column_overrides_symbol(text, expected_currency):
     assert preview_row({"Total": "$240", "Currency": text})["currency"] == expected_currency
 
 
+def test_instalments_in_two_currencies_are_the_rows_problem():
+    [row] = preview_file(
+        "Type,Confirmation code,Start date,End date,Currency,Amount\n"
+        "Reservation,HM1,06/10/2031,07/20/2031,USD,100.00\n"
+        "Reservation,HM1,06/10/2031,07/20/2031,EUR,50.00"
+    )["rows"]
+
+    assert row["problem"] == {
+        "code": "invalid_amount",
+        "message": "This reservation was paid out in more than one currency.",
+    }
+
+
 def test_shared_symbol_lists_its_currencies():
     preview = preview_file(build_csv(build_rows("240 kr", "€80")))
 
