@@ -8,6 +8,7 @@ from typing import NamedTuple
 from imports.parsing.cells import list_words, normalize_label
 from reservations.models import ReservationStatus
 
+MAX_CANCELLATION_WORD_COUNT = 3
 LANGUAGES = [
     tomllib.loads(path.read_text(encoding="utf-8"))
     for path in sorted(Path(__file__).with_name("languages").glob("*.toml"))
@@ -48,16 +49,24 @@ MONTH_NUMBERS = {
 HEADER_STOP_WORDS = _build_word_set("header_stop_words")
 SUM_LABELS = _build_word_set("sum")
 RESERVATION_ENTRY_TYPES = _build_word_set("reservation_entry")
+NEGATIONS = _build_word_set("negations")
 TRUE_LABELS = _build_word_set("true")
 FALSE_LABELS = _build_word_set("false")
 
 
 @lru_cache(maxsize=256)
 def find_status(label: str) -> str | None:
-    """A word for cancellation counts in any position: `Paid, then cancelled`."""
+    """A cancellation counts in any position: `Paid, then cancelled`.
+
+    Beside a negation (`Not cancelled`, `Cancelled, not paid`) it gives None, so the owner is asked.
+    """
     words = list_words(label)
-    if any(_find_by_prefix(STATUSES, [word]) == ReservationStatus.CANCELLED for word in words):
-        return ReservationStatus.CANCELLED
+    for index in range(len(words)):
+        phrase = words[index : index + MAX_CANCELLATION_WORD_COUNT]
+        if _find_by_prefix(STATUSES, phrase) == ReservationStatus.CANCELLED:
+            # The first word of `phrase` is exempt, as in `No show`.
+            is_negated = not NEGATIONS.isdisjoint(words[:index] + words[index + 1 :])
+            return None if is_negated else ReservationStatus.CANCELLED
     return _find_by_prefix(STATUSES, words)
 
 

@@ -1,4 +1,4 @@
-"""Read a workbook from stdin and writes `{"sheets": {name: rows}}` or `{"error": code}` as JSON.
+"""Reads a workbook from stdin and writes `{"sheets": {name: rows}}` or `{"error": code}` as JSON.
 
 calamine allocates the whole rectangle between a sheet's outermost cells, and aborts the process
 when an allocation fails. This script therefore runs as a child process with a memory limit.

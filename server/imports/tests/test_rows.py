@@ -17,6 +17,8 @@ from imports.tests.files import build_csv, list_values, preview_file, preview_ro
         ("Vom Gast storniert", "cancelled"),
         ("Owner cancelled", "cancelled"),
         ("Paid, then cancelled", "cancelled"),
+        ("Confirmed - no show", "cancelled"),
+        ("Nicht erschienen", "cancelled"),
         ("Cancelada por el huésped", "cancelled"),
         ("Cancellata dall’ospite", "cancelled"),
         ("Geannuleerd door gast", "cancelled"),
@@ -32,6 +34,17 @@ def test_unknown_status_is_not_guessed():
 
     assert preview["unknownStatuses"] == ["Pencilled"]
     assert preview["rows"][0]["problem"]["code"] == "unknown_status"
+
+
+@pytest.mark.parametrize(
+    "label",
+    [
+        *["Not cancelled", "Nicht storniert", "Pas annulée", "No cancelada", "Non cancellata"],
+        *["Não cancelada", "Niet geannuleerd", "İptal edilmedi"],
+    ],
+)
+def test_negated_cancellation_is_not_guessed(label):
+    assert preview_row({"Status": label})["status"] is None
 
 
 def test_status_mapping_settles_unknown_status():
