@@ -1,5 +1,6 @@
 import codecs
 from contextlib import suppress
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
@@ -108,6 +109,18 @@ class PreviewRowSerializer(CamelCaseSerializer):
         """The unit that holds this row's reservation from an earlier import."""
         unit_ids: dict[str, UUID] = self.context["unit_ids_by_fingerprint"]
         return unit_ids.get(row.fingerprint)
+
+    def to_representation(self, row: ParsedRow) -> dict[str, Any]:
+        """Read plain attributes, because DRF's generic lookup takes a tenth of a large preview."""
+        data = {}
+        for key, field in self._field_items:
+            value = row if field.source == "*" else getattr(row, field.source)
+            data[key] = None if value is None else field.to_representation(value)
+        return data
+
+    @cached_property
+    def _field_items(self) -> list[tuple[str, Any]]:
+        return list(self.fields.items())
 
 
 class SkippedRowSerializer(CamelCaseSerializer):
