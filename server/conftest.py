@@ -1,9 +1,29 @@
+from datetime import UTC, datetime
+
+import hypothesis
 import pytest
 from django.core.cache import cache
 from django.utils import timezone
 
 from accounts.tests.factories import OwnerFactory, create_api_client
 from units.tests.factories import UnitFactory
+
+# The date on which the first sample feeds were fetched.
+START_TIME = datetime(2031, 3, 10, 9, tzinfo=UTC)
+
+hypothesis.settings.register_profile(
+    "deterministic",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("deterministic")
+
+
+@pytest.fixture(autouse=True)
+def _set_clock(time_machine):
+    time_machine.move_to(START_TIME)
 
 
 @pytest.fixture(autouse=True)

@@ -29,7 +29,7 @@ def test_password_attempts_are_limited_across_client_addresses(client):
     response = post_login(client)
 
     assert summarize_error(response) == (429, "rate_limited", [])
-    assert 1 <= int(response["Retry-After"]) <= 60
+    assert response["Retry-After"] == "60"
 
 
 def test_limit_ends_after_its_period(client, advance_clock):

@@ -1,16 +1,10 @@
 import threading
-from datetime import UTC, datetime
 
 import pytest
 
 from calendars.tests.builders import build_calendar
 from calendars.tests.factories import CalendarFeedFactory, poll_all_feeds
 from calendars.tests.fakes import LOOPBACK_ADDRESS, FakeFeedServer
-
-
-@pytest.fixture(autouse=True)
-def _set_clock_to_first_sample_poll(time_machine):
-    time_machine.move_to(datetime(2031, 3, 10, 9, tzinfo=UTC))
 
 
 @pytest.fixture

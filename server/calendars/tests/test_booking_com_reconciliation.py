@@ -3,7 +3,7 @@ from itertools import pairwise
 from uuid import uuid4
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from calendars.date_ranges import DateRange
@@ -163,7 +163,6 @@ def list_nights(ranges):
     )
 
 
-@settings(derandomize=True, deadline=None)
 @given(generate_disjoint_ranges(), generate_disjoint_ranges(), generate_disjoint_ranges())
 def test_matches_cover_each_listed_night_once(linked_ranges, unlinked_ranges, listed_ranges):
     reservations = [

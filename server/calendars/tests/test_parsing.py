@@ -43,7 +43,7 @@ def parse_event(lines, product_id=GOOGLE_PRODUCT_ID):
     "path", sorted(SAMPLES_DIRECTORY.glob("*.ics")), ids=lambda path: path.stem
 )
 def test_sample_gives_its_expected_result(path):
-    expected_result = json.loads(path.with_suffix(".expected.json").read_text())
+    expected_result = json.loads(path.with_suffix(".expected.json").read_bytes())
 
     assert serialize_result(path.read_bytes()) == expected_result
 

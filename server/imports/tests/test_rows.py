@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from imports.tests.files import build_csv, list_values, preview_file, preview_row
@@ -126,7 +126,6 @@ CELLS = st.one_of(
 )
 
 
-@settings(derandomize=True, deadline=None, database=None)
 @given(st.lists(st.lists(CELLS, min_size=8, max_size=8), max_size=4))
 def test_every_row_is_reported_once(rows):
     header = ["Guest", "From", "To", "Nights", "Adults", "Rate", "Total", "Paid", "Status"]

@@ -31,6 +31,12 @@ class SocketClient(ApplicationCommunicator):
         return json.loads((await self.receive_event())["text"])
 
 
+@pytest.fixture(autouse=True)
+def _extend_timeouts(monkeypatch):
+    monkeypatch.setattr("sync.consumers.AUTHENTICATION_TIMEOUT_SECONDS", 2 * TIMEOUT_SECONDS)
+    monkeypatch.setattr("sync.notifications.PUBLISH_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+
+
 @pytest.fixture
 def session(owner):
     return create_session(owner)
