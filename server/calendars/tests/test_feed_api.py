@@ -108,20 +108,32 @@ def test_put_rejects_an_eleventh_feed(api_client, unit):
     assert put_feed(api_client, unit, URL).json()["code"] == "limit_exceeded"
 
 
-def test_other_owner_gets_nothing(other_api_client, unit, feed, poll_events):
+def test_other_owner_cannot_add_a_feed_to_the_unit(other_api_client, unit):
+    assert put_feed(other_api_client, unit, URL).json()["code"] == "unit_not_found"
+
+
+def test_other_owner_cannot_list_the_calendars_of_the_unit(other_api_client, unit):
+    assert other_api_client.get(f"/units/{unit.id}/calendars").json()["code"] == "unit_not_found"
+
+
+def test_other_owner_cannot_replace_the_feed(other_api_client, unit, feed):
+    assert put_feed(other_api_client, unit, URL, feed.id).status_code == 404
+
+
+def test_other_owner_cannot_refresh_the_feed(other_api_client, feed):
+    assert other_api_client.post(f"/calendar-feeds/{feed.id}/refresh").status_code == 404
+
+
+def test_other_owner_cannot_delete_the_feed(other_api_client, feed, poll_events):
     poll_events(build_event_lines())
 
-    responses = [
-        put_feed(other_api_client, unit, URL),
-        other_api_client.get(f"/units/{unit.id}/calendars"),
-        put_feed(other_api_client, unit, URL, feed.id),
-        other_api_client.post(f"/calendar-feeds/{feed.id}/refresh"),
-        other_api_client.delete(f"/calendar-feeds/{feed.id}?deleteUpcoming=true"),
-    ]
+    response = other_api_client.delete(f"/calendar-feeds/{feed.id}?deleteUpcoming=true")
 
-    assert [response.status_code for response in responses] == [422, 422, 404, 404, 404]
+    assert (response.status_code, summarize_reservations()) == (404, ["06-10 06-13 confirmed"])
+
+
+def test_other_owner_does_not_pull_the_feed(other_api_client, feed):
     assert other_api_client.get("/sync").json()["calendarFeeds"] == []
-    assert summarize_reservations() == ["06-10 06-13 confirmed"]
 
 
 def test_delete_returns_204_for_an_unknown_id(api_client):

@@ -21,24 +21,26 @@ from reservations.tests.factories import ReservationFactory
 from units.tests.factories import UnitFactory
 
 
-def test_airbnb_poll_sequence(poll_body, time_machine):
+@pytest.mark.parametrize(("poll_count", "absent_status"), [(1, "confirmed"), (2, "cancelled")])
+def test_airbnb_samples_give_the_expected_reservations(
+    poll_body, time_machine, poll_count, absent_status
+):
     poll_body(read_sample("airbnb-poll-1-baseline"))
     time_machine.shift(timedelta(days=1))
 
-    poll_body(read_sample("airbnb-poll-2-moved-cancelled-expired"))
-    assert "04-02 04-05 confirmed" in summarize_reservations()
-    poll_body(read_sample("airbnb-poll-2-moved-cancelled-expired"))
+    for _ in range(poll_count):
+        poll_body(read_sample("airbnb-poll-2-moved-cancelled-expired"))
 
     assert summarize_reservations() == [
         "03-05 03-09 confirmed",
         "03-09 03-14 confirmed",
         "03-14 03-17 confirmed",
-        "04-02 04-05 cancelled",
+        f"04-02 04-05 {absent_status}",
         "06-23 06-27 confirmed",
     ]
 
 
-def test_booking_com_poll_sequence(poll_body, time_machine):
+def test_booking_com_samples_give_the_expected_reservations(poll_body, time_machine):
     poll_body(read_sample("booking-poll-1-baseline"))
     poll_body(read_sample("booking-empty"))
     time_machine.shift(timedelta(days=1))

@@ -188,11 +188,16 @@ def test_new_unit_cannot_replace_another_owners_unit(other_api_client, owner, un
     assert list(Unit.objects.values_list("owner_id", "name")) == [(owner.id, "Garden Room")]
 
 
-def test_list_has_only_the_owners_imports_that_added_something(api_client, other_api_client, unit):
+def test_list_omits_an_import_that_added_nothing(api_client, unit):
     post_import(api_client, [build_row(unit.id)], fileName="2031.xlsx")
     post_import(api_client, [build_row(unit.id)], fileName="copy.xlsx")
 
     assert [batch["fileName"] for batch in api_client.get("/imports").json()] == ["2031.xlsx"]
+
+
+def test_list_omits_the_imports_of_another_owner(api_client, other_api_client, unit):
+    post_import(api_client, [build_row(unit.id)])
+
     assert other_api_client.get("/imports").json() == []
 
 

@@ -19,6 +19,12 @@ def encode_image(size=(60, 40), image_format="PNG", mode="RGB", **options):
     return output.getvalue()
 
 
+def encode_photo(exif_tags):
+    exif = Image.Exif()
+    exif.update(exif_tags)
+    return encode_image((60, 40), "JPEG", exif=exif)
+
+
 def put_logo(api_client, content=None):
     file = SimpleUploadedFile("logo.png", content or encode_image())
     return api_client.put("/settings/logo", {"file": file}, format="multipart")
@@ -47,14 +53,16 @@ def test_logo_keeps_its_transparency(api_client):
     assert download_logo(api_client).getpixel((0, 0)) == (0, 0, 0, 0)
 
 
-def test_photo_is_turned_upright_and_loses_its_metadata(api_client):
-    exif = Image.Exif()
-    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Ana"})
-    put_logo(api_client, encode_image((60, 40), "JPEG", exif=exif))
+def test_photo_is_turned_upright(api_client):
+    put_logo(api_client, encode_photo({ExifTags.Base.Orientation: 6}))
 
-    logo = download_logo(api_client)
+    assert download_logo(api_client).size == (40, 60)
 
-    assert (logo.size, logo.info) == ((40, 60), {})
+
+def test_photo_loses_its_metadata(api_client):
+    put_logo(api_client, encode_photo({ExifTags.Base.Artist: "Ana"}))
+
+    assert download_logo(api_client).info == {}
 
 
 def test_upload_reaches_other_devices_without_changing_updated_at(api_client):
