@@ -1,51 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
 import { createReservationFormPage } from './pages/reservationFormPage.js';
-import { createTimelinePage } from './pages/timelinePage.js';
-import { test as baseTest, expect } from './support/fixtures.js';
-
-/** The timeline opens on 8 to 14 June. */
-const NOW = new Date('2031-06-10T10:00:00Z');
+import { expect, test } from './support/timelineFixtures.js';
 
 const MARTA = ['Garden Villa', 'Marta Silva', '2031-06-09', '2031-06-12'];
 const KEN = ['Loft', 'Ken Ito', '2031-06-09', '2031-06-12'];
 const AMARA = ['Garden Villa', 'Amara Obi', '2031-06-13', '2031-06-16'];
 const ROOM_NAMES = Array.from({ length: 24 }, (_, index) => `Room ${index + 1}`);
-
-const test = baseTest.extend({
-  /** Each of `reservations` is `[unitName, guestName, checkIn, checkOut]`. */
-  async openTimeline({ openApp, owner }, provide) {
-    await provide(
-      async ({ unitNames = ['Garden Villa', 'Loft'], reservations = [], ...options } = {}) => {
-        const units = await Promise.all(unitNames.map((name) => owner.saveUnit({ name })));
-        for (const [unitName, guestName, checkIn, checkOut] of reservations) {
-          const unitId = units.find(({ name }) => name === unitName).id;
-          await owner.saveReservation({ unitId, guestName, checkIn, checkOut });
-        }
-        const device = await openApp({ now: NOW, ...options });
-        const timeline = createTimelinePage(device);
-        await expect(timeline.getDayHeader('2031-06-10')).toBeInViewport();
-
-        async function readStoredPlacement(guestName) {
-          const records = await owner.listRecords('reservations');
-          const { unitId, checkIn, checkOut } = records.find(
-            (record) => record.guestName === guestName,
-          );
-          return [units.find(({ id }) => id === unitId).name, checkIn, checkOut];
-        }
-
-        async function dragCell(source, target) {
-          const sourcePoint = await timeline.getCellPoint(...source);
-          await device.touch.holdAndDrag(sourcePoint, await timeline.getCellPoint(...target));
-        }
-
-        const listSounds = () =>
-          device.page.evaluate(() => globalThis.stayline.services.sounds.playedKinds);
-        return { ...device, timeline, dragCell, listSounds, readStoredPlacement };
-      },
-    );
-  },
-});
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getField = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
