@@ -3,14 +3,15 @@ import { Animated, useWindowDimensions } from 'react-native';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
-import { HEADER_HEIGHT } from './geometry.js';
 import { useUnitColumnWidth } from './hooks/useUnitColumnWidth.js';
 import { getPeriodRange } from './timelineRange.js';
 import { createViewport } from './viewport.js';
 import { useToday } from '../../contexts/LocaleContext.jsx';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useSettings } from '../../hooks/useRecords.js';
-import { sizes } from '../../styles/theme.js';
+
+/** The toolbar, summary strip, date header and tab bar. It applies until the first layout. */
+const ESTIMATED_CONTROLS_HEIGHT = 220;
 
 const TimelineContext = createContext(null);
 
@@ -48,7 +49,7 @@ export function TimelineProvider({ children }) {
   const dragTranslation = useSharedValue({ x: 0, y: 0 });
   const estimatedSize = {
     width: useLayout().safeWidth - useUnitColumnWidth(),
-    height: useWindowDimensions().height - sizes.header - HEADER_HEIGHT,
+    height: useWindowDimensions().height - ESTIMATED_CONTROLS_HEIGHT,
   };
 
   const [timeline] = useState(() => {

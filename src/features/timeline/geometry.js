@@ -2,7 +2,7 @@
  * Positions on the grid, in points. The origin is the top left corner of the first unit's cell for
  * the first date of `range`. A `frame` is `{ left, top, width, height }`.
  */
-import { addDays, countNights, fromDayIndex, toDayIndex } from '../../domain/dates.js';
+import { addDays, countNights } from '../../domain/dates.js';
 
 export const DAY_WIDTH = 40;
 export const ROW_HEIGHT = 60;
@@ -24,12 +24,6 @@ export function getDateX(date, range) {
 
 export function getRangeWidth(range) {
   return getDateX(range.end, range) + DAY_WIDTH;
-}
-
-export function listDates(range) {
-  const firstDayIndex = toDayIndex(range.start);
-  const length = toDayIndex(range.end) - firstDayIndex + 1;
-  return Array.from({ length }, (_value, dayOffset) => fromDayIndex(firstDayIndex + dayOffset));
 }
 
 /** Returns the date of the cell at `x`, or the nearest date of `range`. */

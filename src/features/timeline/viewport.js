@@ -52,7 +52,7 @@ export function createViewport(store, { periodRange: initialRange, date: initial
       isJumping: jumpX !== null,
       isAtTop: offset.y < 1,
       firstCellX: isScrollingFast ? null : getFirstCellX(),
-      mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan, state.range),
+      mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan.x, state.range),
       mountedRows: getMountedRows(offset.y, viewportSize.height, overscan.y),
     };
     store.setState(replaceEqualDeep(store.getState(), nextState), true);

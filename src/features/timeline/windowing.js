@@ -1,11 +1,12 @@
 /** Derives what is shown and mounted from the scroll offset and the size of the viewport. */
 import { DAY_WIDTH, getDateAt, getRangeWidth, ROW_HEIGHT } from './geometry.js';
+import { fromDayIndex, toDayIndex } from '../../domain/dates.js';
 
 /** Distance from the left edge of the viewport to the cell of the focus date. */
 export const FOCUS_X = 2 * DAY_WIDTH;
-/** How far beyond each edge of the viewport views stay mounted, and in what steps dates mount. */
-export const OVERSCAN = { x: 7 * DAY_WIDTH, y: 2 * ROW_HEIGHT, tileWidth: 21 * DAY_WIDTH };
-export const NO_OVERSCAN = { x: 0, y: 0, tileWidth: DAY_WIDTH };
+/** How far beyond each edge of the viewport views stay mounted. */
+export const OVERSCAN = { x: 5 * DAY_WIDTH, y: 2 * ROW_HEIGHT };
+export const NO_OVERSCAN = { x: 0, y: 0 };
 
 /**
  * Returns the date that determines the month in the toolbar. Near either end of `range` its cell
@@ -18,13 +19,26 @@ export function getFocusDate(offsetX, viewportWidth, range) {
   return getDateAt(offsetX + focusX + DAY_WIDTH / 2, range);
 }
 
-/** Advances a tile at a time, so that most frames of a scroll render nothing. */
-export function getMountedRange(offsetX, viewportWidth, { x: overscanX, tileWidth }, range) {
-  const tileX = Math.floor(offsetX / tileWidth) * tileWidth;
+/** Advances a date at a time, so that no frame of a scroll mounts more than a few bars. */
+export function getMountedRange(offsetX, viewportWidth, overscanX, range) {
+  const cellX = Math.floor(offsetX / DAY_WIDTH) * DAY_WIDTH;
   return {
-    start: getDateAt(tileX - overscanX, range),
-    end: getDateAt(tileX + tileWidth + viewportWidth + overscanX, range),
+    start: getDateAt(cellX - overscanX, range),
+    end: getDateAt(cellX + DAY_WIDTH + viewportWidth + overscanX, range),
   };
+}
+
+/**
+ * Returns `{ date, key }` for each date of `mountedRange`. A date that enters the range takes the
+ * key of the one that leaves it, so that React reuses its views.
+ */
+export function listMountedDates(mountedRange) {
+  const firstDayIndex = toDayIndex(mountedRange.start);
+  const length = toDayIndex(mountedRange.end) - firstDayIndex + 1;
+  return Array.from({ length }, (_value, dayOffset) => {
+    const dayIndex = firstDayIndex + dayOffset;
+    return { date: fromDayIndex(dayIndex), key: dayIndex % length };
+  });
 }
 
 export function getMountedRows(offsetY, viewportHeight, overscanY) {

@@ -18,8 +18,10 @@ function Parallelogram({ frame: { left, top, width, height }, color, children })
     backgroundColor: color,
   };
   return (
-    <View style={[styles.clip, { left: left - overhang, top, width: clipWidth, height }]}>
-      <View style={[styles.rotated, rectangle]}>
+    <View
+      style={[styles.shape, styles.clip, { left: left - overhang, top, width: clipWidth, height }]}
+    >
+      <View style={[styles.rotated, children && styles.clip, rectangle]}>
         {children && <View style={[styles.upright, { width, height }]}>{children}</View>}
       </View>
     </View>
@@ -50,14 +52,12 @@ export default function BarShape({ frame, outset = 0, isSlanted, color, outlineC
     );
   }
   const fill = { backgroundColor: color, borderRadius: CORNER_RADIUS + outset };
-  return <View style={[children ? styles.clip : styles.shape, outerFrame, fill]}>{children}</View>;
+  return <View style={[styles.shape, children && styles.clip, outerFrame, fill]}>{children}</View>;
 }
-
-const CENTERED_CLIP = { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' };
 
 const styles = StyleSheet.create({
   shape: { position: 'absolute' },
-  clip: { position: 'absolute', ...CENTERED_CLIP },
-  rotated: { ...CENTERED_CLIP, transform: [{ rotate: `${SLANT_DEGREES}deg` }] },
+  clip: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  rotated: { transform: [{ rotate: `${SLANT_DEGREES}deg` }] },
   upright: { transform: [{ rotate: `-${SLANT_DEGREES}deg` }] },
 });

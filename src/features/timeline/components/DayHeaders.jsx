@@ -7,7 +7,8 @@ import { useToday } from '../../../contexts/LocaleContext.jsx';
 import { useStyles } from '../../../contexts/ThemeContext.jsx';
 import { SHORT_WEEKDAY_NAMES } from '../../../domain/dateFormatter.js';
 import { getWeekday, splitDate } from '../../../domain/dates.js';
-import { HEADER_HEIGHT, listDates } from '../geometry.js';
+import { HEADER_HEIGHT } from '../geometry.js';
+import { listMountedDates } from '../windowing.js';
 
 const DAY_CIRCLE_SIZE = 27;
 /** The largest scale at which both lines fit the header. */
@@ -38,8 +39,8 @@ const DayHeader = memo(function DayHeader({ date, range, isToday }) {
 /** The weekday and day of each date of `mountedRange`, positioned within `range`. */
 export default function DayHeaders({ range, mountedRange }) {
   const today = useToday();
-  return listDates(mountedRange).map((date) => (
-    <DayHeader key={date} date={date} range={range} isToday={date === today} />
+  return listMountedDates(mountedRange).map(({ date, key }) => (
+    <DayHeader key={key} date={date} range={range} isToday={date === today} />
   ));
 }
 

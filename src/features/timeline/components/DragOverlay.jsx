@@ -39,7 +39,7 @@ function DraggedBar({ origin: { reservation, rowIndex }, columnWidth, isSlanted 
             top: rowIndex * ROW_HEIGHT - offset.y,
           }}
           parentWidth={Infinity}
-          hatchedRange={getMountedRange(offset.x, viewport.getSize().width, OVERSCAN, range)}
+          hatchedRange={getMountedRange(offset.x, viewport.getSize().width, OVERSCAN.x, range)}
         />
       </DraggedView>
     </View>

@@ -5,13 +5,14 @@ import DayColumn from './DayColumn.jsx';
 import { useToday } from '../../../contexts/LocaleContext.jsx';
 import { useStyles } from '../../../contexts/ThemeContext.jsx';
 import { isDateInRange } from '../../../domain/dates.js';
-import { DAY_WIDTH, getDateX, listDates, ROW_HEIGHT } from '../geometry.js';
+import { DAY_WIDTH, getDateX, ROW_HEIGHT } from '../geometry.js';
+import { listMountedDates } from '../windowing.js';
 
 const TODAY_LINE_WIDTH = 2;
 
 const DayColumns = memo(function DayColumns({ mountedRange, ...columnProps }) {
-  return listDates(mountedRange).map((date) => (
-    <DayColumn key={date} date={date} {...columnProps} />
+  return listMountedDates(mountedRange).map(({ date, key }) => (
+    <DayColumn key={key} date={date} {...columnProps} />
   ));
 });
 
