@@ -2,6 +2,9 @@
 import { useStore } from 'zustand';
 
 import { useSyncEngine } from '../contexts/SyncContext.jsx';
+import { sumRetainedPayments } from '../domain/revenueBreakdown.js';
+
+const NO_PAYMENTS = [];
 
 function useRecordStore(selector) {
   return useStore(useSyncEngine().recordStore, selector);
@@ -44,9 +47,21 @@ export function useDeletedReservations() {
   return useRecordStore((state) => state.deletedReservations);
 }
 
-/** Maps a reservation's id to its payments, by `paymentDate`. Omits reservations with none. */
-export function usePaymentsByReservationId() {
-  return useRecordStore((state) => state.paymentsByReservationId);
+/** Ascending `paymentDate`, then `id`. */
+export function usePayments(reservationId) {
+  return useRecordStore((state) => state.paymentsByReservationId.get(reservationId) ?? NO_PAYMENTS);
+}
+
+/** Whether any reservation has a payment. */
+export function useIsRecordingPayments() {
+  return useRecordStore((state) => state.paymentsByReservationId.size > 0);
+}
+
+/** Returns `sumRetainedPayments` for `reservations`. */
+export function useRetainedCents(reservations) {
+  return useRecordStore((state) =>
+    sumRetainedPayments(reservations, state.paymentsByReservationId),
+  );
 }
 
 export function useCalendarFeeds() {

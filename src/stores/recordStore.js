@@ -2,8 +2,10 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import {
+  countChanges,
   createComparator,
   filterDiff,
+  mutateSortedGroups,
   updateSortedGroups,
   updateSortedList,
 } from './sortedLists.js';
@@ -60,20 +62,19 @@ const REDUCERS = {
       (first, second) => compareByDeletedAt(second, first),
     ),
   }),
-  payment: (state, diff) => ({
-    paymentsByReservationId: updateSortedGroups(
+  payment(state, diff) {
+    mutateSortedGroups(
       state.paymentsByReservationId,
       filterDiff(diff, isActive),
       'reservationId',
       compareByPaymentDate,
-    ),
-  }),
+    );
+    return {};
+  },
 };
 
 function createEmptyState() {
   return {
-    // Includes tombstones. These Maps are mutated, because a copy would grow with the record count.
-    recordsById: mapEntities(() => new Map()),
     settings: SETTINGS_DEFAULTS,
     units: [],
     unitsById: new Map(),
@@ -81,7 +82,10 @@ function createEmptyState() {
     reservations: [],
     reservationsByUnitId: new Map(),
     deletedReservations: [],
+    // The Maps below are mutated, because a copy would grow with the record count. Their identity
+    // never changes, so a selector must return an entry or a value computed from them.
     paymentsByReservationId: new Map(),
+    recordsById: mapEntities(() => new Map()), // Includes tombstones.
   };
 }
 
@@ -116,7 +120,7 @@ export function createRecordStore() {
       const state = get();
       const updates = ENTITIES.flatMap((entity) => {
         const diff = mergeRecords(state.recordsById[entity], changedRecords[entity]);
-        return diff.removed.length + diff.added.length > 0 ? [REDUCERS[entity](state, diff)] : [];
+        return countChanges(diff) > 0 ? [REDUCERS[entity](state, diff)] : [];
       });
       if (updates.length > 0) {
         set(Object.assign({}, ...updates));

@@ -1,4 +1,4 @@
-/** Immutable updates of sorted arrays. A `diff` is `{ removed, added }`, both arrays of items. */
+/** Updates of sorted arrays. A `diff` is `{ removed, added }`, both arrays of items. */
 import { findLowerBound } from '../domain/binarySearch.js';
 
 /** Above this number of changed items, one sort is cheaper than a splice for each. */
@@ -20,13 +20,17 @@ function findSortedIndex(list, item, compareItems) {
   return findLowerBound(list, (other) => compareItems(other, item) < 0);
 }
 
+export function countChanges({ removed, added }) {
+  return removed.length + added.length;
+}
+
 export function filterDiff({ removed, added }, isIncluded) {
   return { removed: removed.filter(isIncluded), added: added.filter(isIncluded) };
 }
 
 /** Returns `list` itself when `diff` is empty. */
 export function updateSortedList(list, { removed, added }, compareItems) {
-  const changeCount = removed.length + added.length;
+  const changeCount = countChanges({ removed, added });
   if (changeCount === 0) {
     return list;
   }
@@ -44,10 +48,10 @@ export function updateSortedList(list, { removed, added }, compareItems) {
 }
 
 /**
- * Updates `groups`, a Map from each value of `keyName` to the sorted list of its items. Untouched
- * lists keep their identity, and empty ones are removed.
+ * Applies `diff` in place to `groups`, a Map from each value of `keyName` to the sorted list of its
+ * items. Changed lists are replaced, untouched ones keep their identity, and empty ones are removed.
  */
-export function updateSortedGroups(groups, diff, keyName, compareItems) {
+export function mutateSortedGroups(groups, diff, keyName, compareItems) {
   const diffsByKey = new Map();
   function getGroupDiff(key) {
     if (!diffsByKey.has(key)) {
@@ -57,18 +61,23 @@ export function updateSortedGroups(groups, diff, keyName, compareItems) {
   }
   diff.removed.forEach((item) => getGroupDiff(item[keyName]).removed.push(item));
   diff.added.forEach((item) => getGroupDiff(item[keyName]).added.push(item));
-  if (diffsByKey.size === 0) {
-    return groups;
-  }
 
-  const nextGroups = new Map(groups);
   diffsByKey.forEach((groupDiff, key) => {
     const list = updateSortedList(groups.get(key) ?? [], groupDiff, compareItems);
     if (list.length > 0) {
-      nextGroups.set(key, list);
+      groups.set(key, list);
     } else {
-      nextGroups.delete(key);
+      groups.delete(key);
     }
   });
+}
+
+/** Like `mutateSortedGroups`, on a copy. Returns `groups` itself when `diff` is empty. */
+export function updateSortedGroups(groups, diff, keyName, compareItems) {
+  if (countChanges(diff) === 0) {
+    return groups;
+  }
+  const nextGroups = new Map(groups);
+  mutateSortedGroups(nextGroups, diff, keyName, compareItems);
   return nextGroups;
 }

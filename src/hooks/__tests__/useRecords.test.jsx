@@ -1,27 +1,40 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 
-import { buildReservation, buildUnit } from '../../../test/builders.js';
+import { buildPayment, buildReservation, buildUnit } from '../../../test/builders.js';
 import { createSignedInServices } from '../../../test/createSignedInServices.js';
 import { ServicesProvider } from '../../contexts/ServicesContext.jsx';
 import { SyncProvider } from '../../contexts/SyncContext.jsx';
 import { useRecordActions } from '../useRecordActions.js';
-import { useReservation, useReservations, useSettings, useUnits } from '../useRecords.js';
+import {
+  useIsRecordingPayments,
+  usePayments,
+  useReservation,
+  useReservations,
+  useRetainedCents,
+  useSettings,
+  useUnits,
+} from '../useRecords.js';
 import { useSyncStatus } from '../useSyncStatus.js';
 
 const unit = buildUnit();
 const reservation = buildReservation({ unitId: unit.id });
+const cancelledReservation = buildReservation({ unitId: unit.id, status: 'cancelled' });
 
-async function renderDataHooks() {
+async function renderDataHooks({ payments } = {}) {
   const { services, server } = await createSignedInServices({
     units: [unit],
-    reservations: [reservation],
+    reservations: [reservation, cancelledReservation],
+    payments,
   });
   const useDataHooks = jest.fn(function useDataHooks() {
     return {
       units: useUnits(),
       reservations: useReservations(),
       reservation: useReservation(reservation.id),
+      payments: usePayments(reservation.id),
+      isRecordingPayments: useIsRecordingPayments(),
+      retainedCents: useRetainedCents([cancelledReservation]),
       settings: useSettings(),
       status: useSyncStatus(),
       actions: useRecordActions(),
@@ -61,6 +74,39 @@ test('an empty pull re-renders nothing', async () => {
   await act(result.current.actions.syncNow);
 
   expect(countRenders()).toBe(renderCount);
+});
+
+describe('a new payment', () => {
+  test.each([
+    ['usePayments', reservation, { payments: [{ amountCents: 5000 }] }],
+    ['useIsRecordingPayments', reservation, { isRecordingPayments: true }],
+    ['useRetainedCents', cancelledReservation, { retainedCents: 5000 }],
+  ])('updates %s', async (_hookName, { id }, expectedValues) => {
+    const { result, server } = await renderDataHooks();
+
+    server.writeRecords('payment', [buildPayment({ reservationId: id, amountCents: 5000 })]);
+
+    await waitFor(() => expect(result.current).toMatchObject(expectedValues));
+  });
+
+  test('of another reservation re-renders nothing', async () => {
+    const { result, server, countRenders } = await renderDataHooks({ payments: [buildPayment()] });
+    const renderCount = countRenders();
+
+    server.writeRecords('payment', [buildPayment()]);
+    await act(result.current.actions.syncNow);
+
+    expect(countRenders()).toBe(renderCount);
+  });
+});
+
+test('usePayments follows a corrected amount', async () => {
+  const payment = buildPayment({ reservationId: reservation.id, amountCents: 5000 });
+  const { result, server } = await renderDataHooks({ payments: [payment] });
+
+  server.writeRecords('payment', [{ id: payment.id, amountCents: 6000 }]);
+
+  await waitFor(() => expect(result.current.payments).toMatchObject([{ amountCents: 6000 }]));
 });
 
 test('useSyncStatus counts the edits that wait while offline', async () => {

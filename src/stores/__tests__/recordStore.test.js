@@ -55,6 +55,15 @@ test('payments are grouped by reservation and sorted by date', () => {
   expect(listIds(state.paymentsByReservationId.get('r'))).toEqual(['b', 'a']);
 });
 
+test('a new payment does not copy the index of all payments', () => {
+  const store = createRecordStore();
+  const before = applyRecords(store, 'payment', [buildPayment()]);
+
+  const after = applyRecords(store, 'payment', [buildPayment()]);
+
+  expect(after.paymentsByReservationId).toBe(before.paymentsByReservationId);
+});
+
 test('a change in one unit keeps the identity of another unit’s list', () => {
   const store = createRecordStore();
   const before = applyRecords(store, 'reservation', [buildReservation({ unitId: 'loft' })]);

@@ -9,11 +9,7 @@ import RowGroup from '../../../components/RowGroup.jsx';
 import ScrollContent from '../../../components/ScrollContent.jsx';
 import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
 import { useLogo } from '../../../hooks/useLogo.js';
-import {
-  usePaymentsByReservationId,
-  useSettings,
-  useUnitsById,
-} from '../../../hooks/useRecords.js';
+import { usePayments, useSettings, useUnitsById } from '../../../hooks/useRecords.js';
 import { buildConfirmation } from '../buildConfirmation.js';
 import { useShareConfirmation } from '../hooks/useShareConfirmation.js';
 
@@ -50,7 +46,7 @@ export default function ConfirmationContent({ reservation }) {
   const confirmation = buildConfirmation({
     reservation,
     unit: useUnitsById().get(reservation.unitId),
-    payments: usePaymentsByReservationId().get(reservation.id) ?? [],
+    payments: usePayments(reservation.id),
     propertyName,
     today: useToday(),
     formatter: useFormatter(),

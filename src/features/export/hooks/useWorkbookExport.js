@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useToday } from '../../../contexts/LocaleContext.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';
-import { usePaymentsByReservationId, useUnitsById } from '../../../hooks/useRecords.js';
+import { useRecordReader } from '../../../hooks/useRecords.js';
 import { waitForPaint } from '../../../utils/waitForPaint.js';
 import { buildReservationWorkbook } from '../reservationWorkbook.js';
 import { XLSX_MIME_TYPE } from '../xlsxParts.js';
@@ -15,8 +15,7 @@ function buildFileName(range, today) {
 export function useWorkbookExport(reservations, range) {
   const { crashReporter, fileSharing } = useServices();
   const today = useToday();
-  const unitsById = useUnitsById();
-  const paymentsByReservationId = usePaymentsByReservationId();
+  const readRecords = useRecordReader();
   const [status, setStatus] = useState('idle');
 
   async function exportWorkbook() {
@@ -24,6 +23,7 @@ export function useWorkbookExport(reservations, range) {
     try {
       // jszip blocks the JavaScript thread, so the progress state has to be on screen first.
       await waitForPaint();
+      const { unitsById, paymentsByReservationId } = readRecords();
       const bytes = await buildReservationWorkbook({
         reservations,
         unitsById,

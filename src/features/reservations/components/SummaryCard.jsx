@@ -9,7 +9,7 @@ import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
 import { getReservationBadge } from '../../../domain/reservationBadge.js';
 import { BOOKING_SOURCE_LABELS, STATUS_LABELS } from '../../../domain/reservations.js';
 import { getBalanceLine } from '../../../domain/statement.js';
-import { usePaymentsByReservationId } from '../../../hooks/useRecords.js';
+import { useIsRecordingPayments } from '../../../hooks/useRecords.js';
 import { spacing } from '../../../styles/theme.js';
 import { useFormPrice } from '../hooks/useFormPrice.js';
 
@@ -41,7 +41,7 @@ export default function SummaryCard({ paymentEditor, actions }) {
   const today = useToday();
   const price = useFormPrice();
   const [checkIn, checkOut] = useWatch({ name: ['checkIn', 'checkOut'] });
-  const isRecordingPayments = usePaymentsByReservationId().size > 0;
+  const isRecordingPayments = useIsRecordingPayments();
   const { status, bookingSource } = price;
   const badge = getReservationBadge({ status, checkIn, checkOut }, today);
   return (

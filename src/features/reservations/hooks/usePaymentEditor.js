@@ -4,7 +4,7 @@ import { useToday } from '../../../contexts/LocaleContext.jsx';
 import { useServices } from '../../../contexts/ServicesContext.jsx';
 import { calculateBalanceCents, PAYMENT_DEFAULTS, sumPayments } from '../../../domain/payments.js';
 import { useRecordActions } from '../../../hooks/useRecordActions.js';
-import { usePaymentsByReservationId } from '../../../hooks/useRecords.js';
+import { usePayments } from '../../../hooks/useRecords.js';
 import { calculatePrice } from '../formValues.js';
 
 /** Holds the payments of a new reservation in memory, behind the record actions' interface. */
@@ -21,7 +21,7 @@ function useDraftPayments() {
 
 function useStoredPayments(reservationId) {
   const { savePayment, deletePayment } = useRecordActions();
-  const payments = usePaymentsByReservationId().get(reservationId) ?? [];
+  const payments = usePayments(reservationId);
   return { payments, savePayment, deletePayment };
 }
 
