@@ -1,7 +1,7 @@
-import { configure } from '@testing-library/react-native';
+import { setSystemTime } from './test/setSystemTime.js';
 
-// The default of 1 s is shorter than the first render of a screen on a loaded machine.
-configure({ asyncUtilTimeout: 15_000 });
+// No test depends on the date on which it runs or on the speed of the machine.
+beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -11,6 +11,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's ScrollView mock has no native tag, which Reanimated needs to follow its offset.
+jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => {
+  const scrollViewModule = jest.requireActual('@react-native/jest-preset/jest/mocks/ScrollView');
+  scrollViewModule.default.prototype.getScrollableNode = () => 1;
+  return scrollViewModule;
+});
 
 // Without native layout FlashList measures 0 for every row and mounts the whole list.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,4 +1,7 @@
-/** Sets the clock to `localTime` (`YYYY-MM-DDTHH:mm`), from where it keeps running. */
+/**
+ * Installs fake timers at `localTime` (`YYYY-MM-DDTHH:mm`). Time advances only when a test advances
+ * it, which `waitFor`, `findBy` queries and `userEvent` also do.
+ */
 export function setSystemTime(localTime) {
-  jest.useFakeTimers({ now: new Date(localTime), advanceTimers: true });
+  jest.useFakeTimers({ now: new Date(localTime) });
 }

@@ -2,13 +2,14 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices.js';
+import { setSystemTime } from '../../../test/setSystemTime.js';
 import { LocaleProvider, useToday } from '../LocaleContext.jsx';
 import { ServicesProvider } from '../ServicesContext.jsx';
 
 jest.mock('../../hooks/useRecords.js', () => ({ useSettings: () => ({ currency: 'EUR' }) }));
 
 function renderToday(localTime) {
-  jest.useFakeTimers({ now: new Date(localTime) });
+  setSystemTime(localTime);
   const services = createFakeServices();
   const wrapper = ({ children }) => (
     <ServicesProvider services={services}>

@@ -20,7 +20,6 @@ async function startDevice() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   // Each backoff delay takes its upper bound: 1 s, 2 s, 4 s and so on.
   jest.spyOn(Math, 'random').mockReturnValue(1);
   focusManager.setFocused(true);
@@ -29,7 +28,6 @@ beforeEach(() => {
 afterEach(() => {
   stopSync();
   jest.mocked(Math.random).mockRestore();
-  jest.useRealTimers();
 });
 
 describe('a sync starts', () => {

@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReservation, buildUnit } from '../../../../test/builders.js';
 import { fillField, openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const unit = buildUnit({ name: 'Loft' });
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 function buildFailingFeed(failureMinutes) {
   const failingSince = new Date(Date.now() - failureMinutes * 60_000).toISOString();

@@ -2,13 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReservation, buildUnit } from '../../../../test/builders.js';
 import { pressControl, renderApp } from '../../../../test/renderApp.jsx';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const room = buildUnit({ name: 'Room 1', defaultNightlyFeeCents: 7000, maxGuestCount: 1 });
 const villa = buildUnit({ name: 'Villa' });
 
 beforeEach(async () => {
-  setSystemTime('2031-06-01T09:00');
   await renderApp({
     units: [room, villa],
     reservations: [

@@ -4,7 +4,6 @@ import { buildReservation } from '../../../../test/builders.js';
 import { readWorkbook } from '../../../../test/readWorkbook.js';
 import { openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
 import { GARDEN_VILLA } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const RESERVATIONS = [
   { guestName: 'Ken Ito', checkIn: '2031-04-29', checkOut: '2031-05-02' },
@@ -23,8 +22,6 @@ async function exportFile({ sharedFiles }) {
   const { rows } = await readWorkbook(sharedFiles[0].bytes);
   return { ...sharedFiles[0], guestNames: rows.slice(1).map((row) => row[1]) };
 }
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 test('all reservations go to the share sheet as an .xlsx file', async () => {
   const { fileSharing } = await openExport();

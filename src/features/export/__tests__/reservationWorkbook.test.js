@@ -7,6 +7,9 @@ import { buildReservationWorkbook } from '../reservationWorkbook.js';
 
 const unit = buildUnit({ name: 'Loft' });
 
+// jszip schedules its work with `setImmediate`.
+beforeEach(() => jest.useRealTimers());
+
 async function exportAndRead(reservations, paymentsByReservationId = new Map()) {
   const unitsById = new Map([[unit.id, unit]]);
   return readWorkbook(

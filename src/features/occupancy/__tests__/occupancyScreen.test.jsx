@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { buildReservation, buildUnit } from '../../../../test/builders.js';
 import { pressControl, renderApp } from '../../../../test/renderApp.jsx';
 import { GARDEN_VILLA, LOFT } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const MARTA = buildReservation({ unitId: GARDEN_VILLA.id });
 
@@ -11,8 +10,6 @@ async function openOccupancy(options) {
   await renderApp({ units: [GARDEN_VILLA, LOFT], reservations: [MARTA], ...options });
   await pressControl('Occupancy', 'tab');
 }
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 test('the summary combines all units', async () => {
   await openOccupancy();

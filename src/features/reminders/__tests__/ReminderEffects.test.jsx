@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildReservation, buildUnit } from '../../../../test/builders.js';
 import { openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const unit = buildUnit();
 const reservation = buildReservation({
@@ -14,7 +13,6 @@ let scheduler;
 let server;
 
 beforeEach(async () => {
-  setSystemTime('2031-06-01T09:00');
   const app = await renderApp({ units: [unit], reservations: [reservation] });
   scheduler = app.services.scheduler;
   server = app.server;

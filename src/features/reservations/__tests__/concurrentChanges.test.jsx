@@ -11,9 +11,6 @@ import {
   renderNewForm,
   waitForFormToClose,
 } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 function writeOnServer(server, entity, fields) {
   return act(async () => server.writeRecords(entity, [fields]));

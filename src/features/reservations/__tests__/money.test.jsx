@@ -9,9 +9,6 @@ import {
   renderEditForm,
   renderNewForm,
 } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 describe('an agreed price', () => {
   test('shows its difference as a line beside the total', async () => {

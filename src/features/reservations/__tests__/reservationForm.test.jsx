@@ -12,7 +12,6 @@ import {
   renderNewForm,
   waitForFormToClose,
 } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const KEN = buildReservation({
   unitId: GARDEN_VILLA.id,
@@ -24,8 +23,6 @@ const PRICED_UNITS = [
   { ...GARDEN_VILLA, defaultNightlyFeeCents: 18000 },
   { ...LOFT, defaultNightlyFeeCents: 11000 },
 ];
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 describe('a new reservation', () => {
   test('shows the nights and the total before it is saved', async () => {

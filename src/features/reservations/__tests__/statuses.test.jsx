@@ -11,7 +11,6 @@ import {
   renderEditForm,
   renderNewForm,
 } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const KEN = buildReservation({ unitId: GARDEN_VILLA.id, guestName: 'Ken Ito' });
 const FEED_FIELDS = {
@@ -20,8 +19,6 @@ const FEED_FIELDS = {
   guestName: '',
   nightlyFeeCents: 0,
 };
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 describe('a block', () => {
   test('needs no guest, and ignores the hidden fields', async () => {

@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 import { buildPayment, buildReservation } from '../../../../test/builders.js';
 import { fillField, pressControl, renderApp } from '../../../../test/renderApp.jsx';
 import { GARDEN_VILLA, LOFT, renderNewForm } from '../../../../test/reservationForm.js';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const IN_VILLA = buildReservation({ unitId: GARDEN_VILLA.id });
 const IN_LOFT = buildReservation({
@@ -27,8 +26,6 @@ async function openRevenue(options) {
   await pressControl('Revenue', 'tab');
   return app;
 }
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 describe('Revenue', () => {
   test('opens on the current month, with a total that is the sum of the units', async () => {

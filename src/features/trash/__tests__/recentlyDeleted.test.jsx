@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildReservation, buildUnit } from '../../../../test/builders.js';
 import { openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
-import { setSystemTime } from '../../../../test/setSystemTime.js';
 
 const unit = buildUnit({ name: 'Loft' });
 const deletedReservation = buildReservation({
@@ -10,8 +9,6 @@ const deletedReservation = buildReservation({
   guestName: 'Marta Silva',
   deletedAt: '2031-05-30T10:00:00.000Z',
 });
-
-beforeEach(() => setSystemTime('2031-06-01T09:00'));
 
 async function restoreMarta(records) {
   const { server } = await renderApp({ units: [unit], ...records });
