@@ -20,13 +20,14 @@ import { viewCapture } from './viewCapture.js';
 
 /** Builds the `services` parameter of `App` from the real adapters. Call it once, at launch. */
 export function createDeviceServices(config) {
+  const crashReporter = createCrashReporter(config.sentryDsn);
   return {
     config,
-    crashReporter: createCrashReporter(config.sentryDsn),
+    crashReporter,
     createId: randomUUID,
     storage: AsyncStorage,
     tokenStorage,
-    network: createNetwork(),
+    network: createNetwork(config.apiUrl),
     // React Native's XMLHttpRequest uploads the `{uri, name, type}` form parts of `filePicker`.
     httpAdapter: 'xhr',
     createWebSocket: (url) => new WebSocket(url),
@@ -34,7 +35,7 @@ export function createDeviceServices(config) {
     haptics,
     sounds: createSounds(),
     shakeDetector,
-    scheduler: createScheduler(),
+    scheduler: createScheduler(crashReporter),
     billing,
     fileSharing,
     viewCapture,

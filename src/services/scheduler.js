@@ -72,6 +72,14 @@ async function list() {
   }));
 }
 
+/** A force stop clears an Android app's alarms, but expo-notifications keeps listing them. */
+async function restoreAndroidAlarms() {
+  if (Platform.OS !== 'android') return;
+  for (const { reservationId, kind, fireAt, title, body } of await list()) {
+    await schedule(reservationId, kind, fireAt, { title, body });
+  }
+}
+
 function subscribeToTaps(listener) {
   function handleResponse(response) {
     Notifications.clearLastNotificationResponse();
@@ -85,7 +93,7 @@ function subscribeToTaps(listener) {
   return () => subscription.remove();
 }
 
-export function createScheduler() {
+export function createScheduler(crashReporter) {
   // Without a handler, a reminder that fires in the foreground is not shown.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -95,5 +103,15 @@ export function createScheduler() {
       shouldSetBadge: false,
     }),
   });
-  return { schedule, cancel, list, getPermission, requestPermission, subscribeToTaps };
+  const alarmRestoration = restoreAndroidAlarms().catch(crashReporter.captureError);
+
+  return {
+    schedule,
+    // In the other order, the restoration could schedule a cancelled reminder again.
+    cancel: (reservationId) => alarmRestoration.then(() => cancel(reservationId)),
+    list,
+    getPermission,
+    requestPermission,
+    subscribeToTaps,
+  };
 }

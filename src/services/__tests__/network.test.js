@@ -1,4 +1,5 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetwork } from '../network.js';
 
@@ -34,6 +35,42 @@ test('a new listener receives the last known state synchronously', () => {
   network.subscribe(listener);
 
   expect(listener.mock.calls).toEqual([[false]]);
+});
+
+describe('on foreground', () => {
+  /** Returns the last `isOnline` that was reported. */
+  async function enterForeground(netInfoState) {
+    const listener = jest.fn();
+    createNetwork('https://api.stayline.test').subscribe(listener);
+    emitState(netInfoState);
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+    emitAppState('active');
+    await jest.runAllTimersAsync();
+    return listener.mock.lastCall[0];
+  }
+
+  beforeEach(() => {
+    globalThis.fetch = jest.fn();
+  });
+
+  test('a response from the API ends a stale offline state', async () => {
+    fetch.mockResolvedValue({ status: 200 });
+
+    expect(await enterForeground({ isConnected: false })).toBe(true);
+    expect(fetch).toHaveBeenCalledWith('https://api.stayline.test/health');
+  });
+
+  test('the device stays offline when the API does not respond', async () => {
+    fetch.mockRejectedValue(new TypeError('Network request failed'));
+
+    expect(await enterForeground({ isConnected: false })).toBe(false);
+  });
+
+  test('an online device sends no request', async () => {
+    await enterForeground({ isConnected: true });
+
+    expect(fetch).not.toHaveBeenCalled();
+  });
 });
 
 test('NetInfo does not poll its reachability host', () => {

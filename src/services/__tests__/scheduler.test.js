@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createFakeCrashReporter } from '../../../test/fakes/deviceFakes.js';
 import { createScheduler } from '../scheduler.js';
 
 jest.mock('expo-notifications', () => ({
@@ -21,16 +22,18 @@ jest.mock('expo-notifications', () => ({
 const FIRE_AT = new Date('2131-06-10T14:00:00Z');
 const CONTENT = { title: 'Check-in today', body: 'Marta Silva, Garden Villa' };
 const TAP_RESPONSE = { notification: { request: { content: { data: { reservationId: 'r1' } } } } };
+const crashReporter = createFakeCrashReporter();
 
 beforeEach(() => {
   jest.restoreAllMocks();
   jest.resetAllMocks();
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
 });
 
 describe('schedule', () => {
   test('sets a date trigger on the reminders channel', async () => {
-    const result = await createScheduler().schedule('r1', 'checkIn', FIRE_AT, CONTENT);
+    const result = await createScheduler(crashReporter).schedule('r1', 'checkIn', FIRE_AT, CONTENT);
 
     const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
     expect(result).toBe('scheduled');
@@ -38,7 +41,12 @@ describe('schedule', () => {
   });
 
   test('skips a time in the past', async () => {
-    const result = await createScheduler().schedule('r1', 'checkIn', new Date(0), CONTENT);
+    const result = await createScheduler(crashReporter).schedule(
+      'r1',
+      'checkIn',
+      new Date(0),
+      CONTENT,
+    );
 
     expect(result).toBe('skipped');
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
@@ -47,7 +55,7 @@ describe('schedule', () => {
   test('returns denied without permission', async () => {
     Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
 
-    const result = await createScheduler().schedule('r1', 'checkIn', FIRE_AT, CONTENT);
+    const result = await createScheduler(crashReporter).schedule('r1', 'checkIn', FIRE_AT, CONTENT);
 
     expect(result).toBe('denied');
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
@@ -55,7 +63,7 @@ describe('schedule', () => {
 });
 
 test('list returns the scheduled time although iOS reports an interval trigger', async () => {
-  const scheduler = createScheduler();
+  const scheduler = createScheduler(crashReporter);
   await scheduler.schedule('r1', 'checkIn', FIRE_AT, CONTENT);
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
@@ -68,12 +76,46 @@ test('list returns the scheduled time although iOS reports an interval trigger',
 });
 
 test('cancel removes both reminders of the reservation', async () => {
-  await createScheduler().cancel('r1');
+  await createScheduler(crashReporter).cancel('r1');
 
   expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([
     ['r1:checkIn'],
     ['r1:checkOut'],
   ]);
+});
+
+describe('at launch on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const data = { reservationId: 'r1', kind: 'checkIn', fireAt: FIRE_AT.toISOString() };
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: 'r1:checkIn', content: { ...CONTENT, data } },
+    ]);
+  });
+
+  test('listed reminders are scheduled again, because a force stop clears their alarms', async () => {
+    createScheduler(crashReporter);
+    await jest.runAllTimersAsync();
+
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+      [{ identifier: 'r1:checkIn', content: CONTENT, trigger: { date: FIRE_AT } }],
+    ]);
+  });
+
+  test('a cancelled reminder stays cancelled', async () => {
+    const scheduledIds = new Set();
+    Notifications.scheduleNotificationAsync.mockImplementation(({ identifier }) =>
+      scheduledIds.add(identifier),
+    );
+    Notifications.cancelScheduledNotificationAsync.mockImplementation((identifier) =>
+      scheduledIds.delete(identifier),
+    );
+
+    await createScheduler(crashReporter).cancel('r1');
+    await jest.runAllTimersAsync();
+
+    expect([...scheduledIds]).toEqual([]);
+  });
 });
 
 test.each([
@@ -84,7 +126,7 @@ test.each([
 ])('the permission on %s is %s', async (_, expectedPermission, response) => {
   Notifications.getPermissionsAsync.mockResolvedValue(response);
 
-  expect(await createScheduler().getPermission()).toBe(expectedPermission);
+  expect(await createScheduler(crashReporter).getPermission()).toBe(expectedPermission);
 });
 
 test('requestPermission creates the channel that Android needs for its prompt', async () => {
@@ -93,11 +135,11 @@ test('requestPermission creates the channel that Android needs for its prompt', 
     status: Notifications.setNotificationChannelAsync.mock.lastCall ? 'granted' : 'denied',
   }));
 
-  expect(await createScheduler().requestPermission()).toBe('granted');
+  expect(await createScheduler(crashReporter).requestPermission()).toBe('granted');
 });
 
 test('a reminder that fires in the foreground is shown', async () => {
-  createScheduler();
+  createScheduler(crashReporter);
 
   const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
   expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
@@ -106,7 +148,7 @@ test('a reminder that fires in the foreground is shown', async () => {
 describe('subscribeToTaps', () => {
   test('reports a tap while the app is running', () => {
     const listener = jest.fn();
-    createScheduler().subscribeToTaps(listener);
+    createScheduler(crashReporter).subscribeToTaps(listener);
     const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
 
     emitResponse(TAP_RESPONSE);
@@ -119,7 +161,7 @@ describe('subscribeToTaps', () => {
     Notifications.clearLastNotificationResponse.mockImplementation(() =>
       Notifications.getLastNotificationResponse.mockReturnValue(null),
     );
-    const scheduler = createScheduler();
+    const scheduler = createScheduler(crashReporter);
     const listener = jest.fn();
 
     scheduler.subscribeToTaps(listener);
