@@ -53,7 +53,11 @@ export function createSessionManager(dependencies) {
   }
 
   async function restoreSession() {
-    const [owner, tokens] = await Promise.all([readLastOwner(storage), tokenStorage.getTokens()]);
+    const [owner, tokens] = await Promise.all([
+      readLastOwner(storage),
+      // Android's keystore can fail to decrypt the tokens. A new sign-in replaces them.
+      tokenStorage.getTokens().catch(services.crashReporter.captureError),
+    ]);
     if (!owner || !tokens) {
       clearStores(owner?.email ?? null);
     } else if (!replica) {

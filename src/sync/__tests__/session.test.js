@@ -30,6 +30,15 @@ test('a launch opens the last account without a request', async () => {
   expect(server.requests).toEqual([]);
 });
 
+test('a launch with unreadable tokens asks for that owner’s sign-in', async () => {
+  const { services } = await createDevice();
+  jest.spyOn(services.tokenStorage, 'getTokens').mockRejectedValue(new Error('Decryption failed'));
+
+  const device = await launchDevice(services);
+
+  expect(device.getSession()).toEqual({ owner: null, expiredEmail: 'owner@example.com' });
+});
+
 describe('an expired session', () => {
   async function expireSessionWithEdit() {
     const context = await createDevice();
