@@ -7,6 +7,15 @@ import { useServices } from '../contexts/ServicesContext.jsx';
 import { fetchLogo } from '../services/api/logoApi.js';
 import { getOwnerStorageKey } from '../stores/storageKeys.js';
 
+/** Resolves with `null` for a missing or corrupt value. */
+async function readStoredLogo(storage, storageKey) {
+  try {
+    return JSON.parse(await storage.getItem(storageKey));
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Returns the property's logo from the device's storage, and downloads it when `logoId` changes.
  * `status` is `none`, `loading`, `ready` (with `dataUri`) or `unavailable` (the download failed).
@@ -19,7 +28,7 @@ export function useLogo() {
 
   async function loadDataUri() {
     const storageKey = getOwnerStorageKey(owner.id, 'logo');
-    const storedLogo = JSON.parse(await storage.getItem(storageKey));
+    const storedLogo = await readStoredLogo(storage, storageKey);
     if (storedLogo?.logoId === logoId) {
       return storedLogo.dataUri;
     }

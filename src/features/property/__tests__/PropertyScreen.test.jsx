@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { fillField, openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
 import { expectServerRecords } from '../../../../test/reservationForm.js';
 import { SETTINGS_ID } from '../../../domain/entities.js';
+import { readLastOwner } from '../../../stores/sessionStore.js';
+import { getOwnerStorageKey } from '../../../stores/storageKeys.js';
 
 const LOGO = {
   logoId: '0f8fad5b-d9cb-469f-a165-70867728950e',
@@ -40,6 +42,16 @@ test('the property name is saved trimmed', async () => {
 
 test('an uploaded logo is shown', async () => {
   await renderProperty();
+
+  await pressControl('Choose image');
+
+  expect(await screen.findByLabelText('Property logo')).toHaveProp('source', { uri: LOGO.dataUri });
+});
+
+test('a corrupt stored logo is replaced by a download', async () => {
+  const { services } = await renderProperty();
+  const owner = await readLastOwner(services.storage);
+  await services.storage.setItem(getOwnerStorageKey(owner.id, 'logo'), '{"logoId":');
 
   await pressControl('Choose image');
 
