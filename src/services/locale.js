@@ -6,12 +6,11 @@ export const locale = {
   /** Reads the current system settings. `firstWeekday` counts from 0 for Sunday. */
   getLocale() {
     const [{ languageTag, currencyCode }] = getLocales();
-    const [{ firstWeekday, timeZone }] = getCalendars();
+    const [{ firstWeekday }] = getCalendars();
     return {
       languageTag,
       currencyCode: currencyCode ?? SETTINGS_DEFAULTS.currency,
       firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
-      timeZone,
     };
   },
 };

@@ -9,7 +9,7 @@ export function createSessionActions({ services, apiClient, sessionManager }) {
   }
 
   function register({ email, password }) {
-    const currency = services.locale.getLocale().currencyCode ?? undefined;
+    const currency = services.locale.getLocale().currencyCode;
     return authenticate('/auth/register', { email, password, currency });
   }
 

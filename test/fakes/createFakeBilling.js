@@ -1,6 +1,6 @@
 const PREMIUM_PRODUCT = { productId: 'stayline_premium', priceText: '€29.99' };
 
-/** Billing that answers with `buyStatus` or `restoreStatus` after `delayMs`. */
+/** Billing that resolves with `buyStatus` or `restoreStatus` after `delayMs`. */
 export function createFakeBilling({
   product = PREMIUM_PRODUCT,
   buyStatus = 'purchased',
@@ -17,18 +17,12 @@ export function createFakeBilling({
     buyStatus,
     restoreStatus,
     delayMs,
-    buyCount: 0,
-    restoreCount: 0,
     getProduct: async () => billing.product,
     buy() {
-      billing.buyCount += 1;
       if (billing.buyStatus === 'purchased') billing.restoreStatus = 'purchased';
       return resolveResult(billing.buyStatus);
     },
-    restore() {
-      billing.restoreCount += 1;
-      return resolveResult(billing.restoreStatus);
-    },
+    restore: () => resolveResult(billing.restoreStatus),
   };
   return billing;
 }

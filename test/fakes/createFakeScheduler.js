@@ -18,7 +18,6 @@ export function createFakeScheduler({
     permissionResponse,
     permissionRequestCount: 0,
     reminders: [],
-    deliveredReminders: [],
     async schedule(reservationId, kind, fireAt, { title, body }) {
       if (isDue(fireAt)) return 'skipped';
       if (scheduler.permission !== 'granted') return 'denied';
@@ -45,12 +44,9 @@ export function createFakeScheduler({
     },
     subscribeToTaps: tapListeners.subscribe,
     emitTap: tapListeners.emit,
-    /** Moves the scheduler's clock to `time` (a Date) and delivers the reminders due by then. */
+    /** Moves the scheduler's clock to `time` (a Date) and removes the reminders due by then. */
     advanceClockTo(time) {
       clockOffsetMs = time.getTime() - Date.now();
-      scheduler.deliveredReminders.push(
-        ...scheduler.reminders.filter(({ fireAt }) => isDue(fireAt)),
-      );
       scheduler.reminders = scheduler.reminders.filter(({ fireAt }) => !isDue(fireAt));
     },
   };

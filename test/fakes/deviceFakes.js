@@ -43,7 +43,6 @@ export function createFakeLocale(fields) {
     languageTag: 'en-GB',
     currencyCode: 'EUR',
     firstWeekday: 1,
-    timeZone: 'Europe/London',
     ...fields,
   };
   return { getLocale: () => locale };

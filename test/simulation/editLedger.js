@@ -15,7 +15,7 @@ function getRequestKey({ url, params, data }) {
 }
 
 /**
- * Follows one device's edits from the outside, by what Save returned, what the server answered and
+ * Follows one device's edits from the outside, by what Save returned, what the server returned and
  * what the owner was shown, in order to check the guarantee that no edit is lost.
  */
 export function createEditLedger() {

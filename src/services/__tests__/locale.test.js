@@ -10,19 +10,18 @@ jest.mock('expo-localization', () => ({
 
 test('the system weekday 1 is Sunday, which is 0 in the app', () => {
   getLocales.mockReturnValue([{ languageTag: 'en-CA', currencyCode: 'CAD' }]);
-  getCalendars.mockReturnValue([{ firstWeekday: 1, timeZone: 'America/Toronto' }]);
+  getCalendars.mockReturnValue([{ firstWeekday: 1 }]);
 
   expect(locale.getLocale()).toEqual({
     languageTag: 'en-CA',
     currencyCode: 'CAD',
     firstWeekday: 0,
-    timeZone: 'America/Toronto',
   });
 });
 
 test('a locale without a region gets the default currency and Monday', () => {
   getLocales.mockReturnValue([{ languageTag: 'en', currencyCode: null }]);
-  getCalendars.mockReturnValue([{ firstWeekday: null, timeZone: 'UTC' }]);
+  getCalendars.mockReturnValue([{ firstWeekday: null }]);
 
   expect(locale.getLocale()).toMatchObject({ currencyCode: 'USD', firstWeekday: 1 });
 });

@@ -107,7 +107,7 @@ test('updateSettings sends only the changed fields', async () => {
   expect(body).toEqual({ theme: 'dark', updatedAt });
 });
 
-describe('a swap in a full house', () => {
+describe('a swap with no free unit', () => {
   async function swapOffline() {
     const { device, server } = await createDevice();
     server.writeRecords('reservation', [buildReservation({ id: 'ken', unitId: 'loft' })]);

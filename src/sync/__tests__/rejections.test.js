@@ -146,7 +146,7 @@ describe('a payment of a rejected reservation', () => {
   test.each([
     ['discarded', (device) => device.discardRejection(device.listRejections()[0].id)],
     ['deleted', (device) => device.deleteReservation('ken')],
-  ])('goes when it is %s', async (_description, removeReservation) => {
+  ])('is removed when it is %s', async (_description, removeReservation) => {
     const { device } = await createWaitingPayment();
 
     await removeReservation(device);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { FIELD_LABELS, getColumnLabel } from '../columns.js';
 
 describe('getColumnLabel', () => {
-  it.each([
+  test.each([
     [0, 'Column A'],
     [25, 'Column Z'],
     [26, 'Column AA'],
@@ -14,7 +14,7 @@ describe('getColumnLabel', () => {
 });
 
 describe('FIELD_LABELS', () => {
-  it('has a label for each field of the API', () => {
+  test('has a label for each field of the API', () => {
     const schema = readFileSync('src/services/api/schema.d.ts', 'utf8');
     const apiFields = /\bFieldEnum: (.*);/.exec(schema)[1].match(/\w+/g);
 

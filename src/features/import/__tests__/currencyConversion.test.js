@@ -2,7 +2,7 @@ import { buildImportRow } from '../../../../test/importBuilders.js';
 import { applyCurrencyAnswer, listForeignCurrencies, parseRate } from '../currencyConversion.js';
 
 describe('listForeignCurrencies', () => {
-  it('omits a symbol that can stand for the owner’s currency', () => {
+  test('omits a symbol that can stand for the owner’s currency', () => {
     const currencies = { $: ['USD', 'CAD'], USD: ['USD'] };
 
     expect(listForeignCurrencies({ currencies }, 'CAD')).toEqual(['USD']);
@@ -10,7 +10,7 @@ describe('listForeignCurrencies', () => {
 });
 
 describe('parseRate', () => {
-  it.each([
+  test.each([
     ['0,92', 0.92],
     [' 34.125 ', 34.125],
     ['', null],
@@ -24,7 +24,7 @@ describe('parseRate', () => {
 });
 
 describe('applyCurrencyAnswer', () => {
-  it.each([
+  test.each([
     ['keep', { totalCents: 48_503, paidCents: 10_000, nightlyFeeCents: 9_700 }],
     ['convert', { totalCents: 44_623, paidCents: 9_200, nightlyFeeCents: null }],
     ['omit', { totalCents: null, paidCents: null, nightlyFeeCents: null }],

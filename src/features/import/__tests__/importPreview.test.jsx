@@ -9,7 +9,7 @@ function findContinueButton(state) {
 }
 
 describe('reading a file', () => {
-  it('says that import needs a connection', async () => {
+  test('says that import needs a connection', async () => {
     const { services } = await renderImport();
 
     await act(() => services.network.setOnline(false));
@@ -17,7 +17,7 @@ describe('reading a file', () => {
     expect(screen.getByText('Import needs a connection')).toBeOnTheScreen();
   });
 
-  it('rejects a file over 10 MB without uploading it', async () => {
+  test('rejects a file over 10 MB without uploading it', async () => {
     const { services, listRequestBodies } = await renderImport();
     services.filePicker.spreadsheet.size = 10 * 1024 * 1024 + 1;
 
@@ -27,7 +27,7 @@ describe('reading a file', () => {
     expect(listRequestBodies('POST /imports/preview')).toEqual([]);
   });
 
-  it('shows the cause of an unreadable file', async () => {
+  test('shows the cause of an unreadable file', async () => {
     await renderImport({ getPreview: () => ({ code: 'empty_file', message: 'It is empty.' }) });
 
     await pressControl('Choose a file');
@@ -35,7 +35,7 @@ describe('reading a file', () => {
     expect(await screen.findByText('It is empty.')).toBeOnTheScreen();
   });
 
-  it('uploads the same file again after a network failure', async () => {
+  test('uploads the same file again after a network failure', async () => {
     const { server } = await renderImport();
     server.isOffline = true;
     await pressControl('Choose a file');
@@ -47,7 +47,7 @@ describe('reading a file', () => {
     expect(await screen.findByText('1 reservation in Bookings.csv')).toBeOnTheScreen();
   });
 
-  it('asks for the file’s language with the device’s preselected', async () => {
+  test('asks for the file’s language with the device’s preselected', async () => {
     const { listRequestBodies } = await renderImport({
       services: { locale: createFakeLocale({ languageTag: 'tr-TR' }) },
       getPreview: (form) => (form.has('encoding') ? {} : { code: 'invalid_encoding', message: '' }),
@@ -63,7 +63,7 @@ describe('reading a file', () => {
 });
 
 describe('checking the columns', () => {
-  it.each([
+  test.each([
     [{ ambiguousDate: '03/04/2031' }, /March 4/, 'dateOrder', 'monthFirst'],
     [{ ambiguousAmount: '1.250 €' }, /1250/, 'decimalSeparator', 'comma'],
   ])('continues only once %j is settled', async (question, answer, optionName, expectedValue) => {
@@ -80,7 +80,7 @@ describe('checking the columns', () => {
     expect(listRequestBodies('POST /imports/preview')[1].get(optionName)).toBe(expectedValue);
   });
 
-  it('converts a foreign currency once the owner enters a rate', async () => {
+  test('converts a foreign currency once the owner enters a rate', async () => {
     await renderImport({
       getPreview: () => ({ currencies: { USD: ['USD'] }, rows: [{ currency: 'USD' }] }),
     });
@@ -95,7 +95,7 @@ describe('checking the columns', () => {
     expect(screen.getByRole('radio', { name: '1 new, €120.00 revenue' })).toBeOnTheScreen();
   });
 
-  it('assigns a column to one field at a time', async () => {
+  test('assigns a column to one field at a time', async () => {
     const { listRequestBodies } = await renderImport();
     await pressControl('Choose a file');
 
@@ -109,7 +109,7 @@ describe('checking the columns', () => {
     expect(JSON.parse(columnMapping)).toEqual({ unitName: null, guestName: 2 });
   });
 
-  it('sends the meaning of an unknown status', async () => {
+  test('sends the meaning of an unknown status', async () => {
     const { listRequestBodies } = await renderImport({
       getPreview: (form) => (form.has('statusMapping') ? {} : { unknownStatuses: ['Pencilled'] }),
     });
@@ -123,7 +123,7 @@ describe('checking the columns', () => {
     expect(JSON.parse(statusMapping)).toEqual({ Pencilled: 'tentative' });
   });
 
-  it('keeps the current sheet when another one is unreadable', async () => {
+  test('keeps the current sheet when another one is unreadable', async () => {
     await renderImport({
       getPreview: (form) =>
         form.has('sheet')

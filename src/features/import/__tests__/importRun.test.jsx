@@ -8,7 +8,7 @@ const FREE_TIER = { config: { isPremiumIncluded: false } };
 const TWO_NEW_UNITS = { rows: [{ unitName: 'Loft' }, { unitName: 'Shed' }] };
 
 describe('importing', () => {
-  it('sends only the new rows, with their new unit', async () => {
+  test('sends only the new rows, with their new unit', async () => {
     const { listRequestBodies } = await renderImport({
       reservations: [buildReservation({ unitId: UNIT.id })],
       getPreview: () => ({ rows: [{}, { unitName: 'Loft', total: '500.00' }] }),
@@ -23,7 +23,7 @@ describe('importing', () => {
     expect(rows).toMatchObject([{ rowNumber: 3, unitId: units[0].id, total: '500.00' }]);
   });
 
-  it('moves an overlapping row to a unit that the owner adds', async () => {
+  test('moves an overlapping row to a unit that the owner adds', async () => {
     await renderImport({ getPreview: () => ({ rows: [{}, { guestName: 'Ken Ito' }] }) });
     await openReview();
     await pressControl('1 overlapping', 'radio');
@@ -35,7 +35,7 @@ describe('importing', () => {
     expect(await screen.findByRole('button', { name: 'Import 2 reservations' })).toBeEnabled();
   });
 
-  it('goes back one step at a time', async () => {
+  test('goes back one step at a time', async () => {
     await renderImport();
     await openReview();
 
@@ -44,7 +44,7 @@ describe('importing', () => {
     expect(screen.getByText('Match your units')).toBeOnTheScreen();
   });
 
-  it('shows progress until the server responds', async () => {
+  test('shows progress until the server responds', async () => {
     const { server } = await renderImport();
     let sendResponse;
     const responsePromise = new Promise((resolve) => (sendResponse = resolve));
@@ -58,7 +58,7 @@ describe('importing', () => {
     await screen.findByText('1 reservation imported');
   });
 
-  it('retries with the same request', async () => {
+  test('retries with the same request', async () => {
     const { server, listRequestBodies } = await renderImport();
     await openReview();
     server.rejection = { status: 503, code: 'service_unavailable', message: 'Unavailable.' };
@@ -73,7 +73,7 @@ describe('importing', () => {
     expect(secondBody).toEqual(firstBody);
   });
 
-  it('updates the review after the server finds an overlap', async () => {
+  test('updates the review after the server finds an overlap', async () => {
     const { server } = await renderImport();
     await openReview();
     server.setRoute('POST /imports', () => {
@@ -87,7 +87,7 @@ describe('importing', () => {
     expect(await screen.findByRole('radio', { name: '1 overlapping' })).toBeChecked();
   });
 
-  it('keeps the review but cannot import while offline', async () => {
+  test('keeps the review but cannot import while offline', async () => {
     const { services } = await renderImport();
     await openReview();
 
@@ -96,7 +96,7 @@ describe('importing', () => {
     expect(screen.getByRole('button', { name: 'Import 1 reservation' })).toBeDisabled();
   });
 
-  it('undoes a recent import after confirmation', async () => {
+  test('undoes a recent import after confirmation', async () => {
     const { listRequestBodies } = await renderImport({ recentBatches: [BATCH] });
 
     await pressControl('Undo import of Bookings.csv');
@@ -108,7 +108,7 @@ describe('importing', () => {
 });
 
 describe('importing on the free tier', () => {
-  it('adds a third unit only after a purchase', async () => {
+  test('adds a third unit only after a purchase', async () => {
     const { listRequestBodies } = await renderImport({
       services: FREE_TIER,
       getPreview: () => TWO_NEW_UNITS,
@@ -123,7 +123,7 @@ describe('importing on the free tier', () => {
     expect(listRequestBodies('POST /imports')[0].units).toHaveLength(2);
   });
 
-  it('needs no purchase once the third unit is left out', async () => {
+  test('needs no purchase once the third unit is left out', async () => {
     await renderImport({ services: FREE_TIER, getPreview: () => TWO_NEW_UNITS });
     await pressControl('Choose a file');
     await pressControl('Continue');
@@ -135,7 +135,7 @@ describe('importing on the free tier', () => {
     expect(screen.getByRole('button', { name: 'Import 1 reservation' })).toBeEnabled();
   });
 
-  it('needs no purchase for units that exist', async () => {
+  test('needs no purchase for units that exist', async () => {
     const units = [UNIT, buildUnit({ name: 'Loft' }), buildUnit({ name: 'Shed' })];
     await renderImport({ units, services: FREE_TIER, getPreview: () => TWO_NEW_UNITS });
 

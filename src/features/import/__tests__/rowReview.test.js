@@ -27,7 +27,7 @@ function listOutcomes(review) {
 }
 
 describe('reviewRows', () => {
-  it.each([
+  test.each([
     [{ guestName: 'MARTA SILVA' }, 'duplicate', 'Already in Stayline as Marta Silva.'],
     [{ guestName: 'Ken' }, 'overlapping', 'Overlaps with Marta Silva (10 – 13 Jun).'],
     [{ checkIn: '2031-06-13', checkOut: '2031-06-15' }, 'new', ''],
@@ -45,7 +45,7 @@ describe('reviewRows', () => {
     expect(listOutcomes(buildReview([fields], [{}]))).toEqual([[2, category, message]]);
   });
 
-  it('compares each row with the earlier rows', () => {
+  test('compares each row with the earlier rows', () => {
     expect(listOutcomes(buildReview([{}, {}, { guestName: 'Ken' }]))).toEqual([
       [2, 'new', ''],
       [3, 'duplicate', 'Same as row 2.'],
@@ -53,7 +53,7 @@ describe('reviewRows', () => {
     ]);
   });
 
-  it('matches a calendar feed’s reservation by its dates', () => {
+  test('matches a calendar feed’s reservation by its dates', () => {
     const stored = { guestName: '', bookingSource: 'airbnb', calendarFeedId: 'feed-1' };
 
     expect(listOutcomes(buildReview([{}], [stored]))).toEqual([
@@ -61,23 +61,23 @@ describe('reviewRows', () => {
     ]);
   });
 
-  it('imports a rebooking of a cancelled reservation', () => {
+  test('imports a rebooking of a cancelled reservation', () => {
     expect(buildReview([{}], [{ status: 'cancelled' }]).reservations).toHaveLength(1);
   });
 
-  it('keeps equal cancelled rows', () => {
+  test('keeps equal cancelled rows', () => {
     const cancelled = { status: 'cancelled' };
 
     expect(buildReview([cancelled, cancelled]).reservations).toHaveLength(2);
   });
 
-  it('reports rows that are not reservations', () => {
+  test('reports rows that are not reservations', () => {
     const review = buildReview([], [], [{ rowNumber: 9, reason: 'sum', text: 'Total' }]);
 
     expect(listOutcomes(review)).toEqual([[9, 'skipped', 'A sum of other rows.']]);
   });
 
-  it('notes a missing name and an unrecognized value', () => {
+  test('notes a missing name and an unrecognized value', () => {
     const review = buildReview([{ guestName: null, unrecognizedValues: ['Adults: 2+1'] }]);
 
     expect(listOutcomes(review)).toEqual([
@@ -85,7 +85,7 @@ describe('reviewRows', () => {
     ]);
   });
 
-  it('adds only the units that a new row uses', () => {
+  test('adds only the units that a new row uses', () => {
     const { newUnits } = buildReview([{ unitName: 'Loft' }, { unitName: 'Shed', roomCount: 2 }]);
 
     expect(newUnits.map(({ name }) => name)).toEqual(['Loft']);

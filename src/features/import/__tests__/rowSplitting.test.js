@@ -3,7 +3,7 @@ import { buildImportRow } from '../../../../test/importBuilders.js';
 import { splitRow } from '../rowSplitting.js';
 
 describe('splitRow', () => {
-  it('divides guests and amounts without a remainder', () => {
+  test('divides guests and amounts without a remainder', () => {
     const row = buildImportRow({ adults: 5, children: 1, totalCents: 10_000, paidCents: 2 });
 
     expect(splitRow(row, [buildUnit(), buildUnit(), buildUnit()])).toMatchObject([
@@ -13,7 +13,7 @@ describe('splitRow', () => {
     ]);
   });
 
-  it('fills in the required values that the file lacks', () => {
+  test('fills in the required values that the file lacks', () => {
     const absentFields = { guestName: null, adults: null, children: null, totalCents: null };
     const row = buildImportRow({ ...absentFields, bookingSource: 'vrbo' });
 
@@ -22,7 +22,7 @@ describe('splitRow', () => {
     ]);
   });
 
-  it('uses the guest column of a block as its description', () => {
+  test('uses the guest column of a block as its description', () => {
     const row = buildImportRow({ status: 'blocked', guestName: 'Roof repair' });
 
     expect(splitRow(row, [buildUnit()])[0].description).toBe('Roof repair');

@@ -9,13 +9,13 @@ function matchLabels(labels, existingUnits = [], choices = {}) {
 }
 
 describe('matchUnits', () => {
-  it.each(['MÖWE', 'Mowe', 'Möwe (100 - 90000001)'])('matches %s to the unit Möwe', (label) => {
+  test.each(['MÖWE', 'Mowe', 'Möwe (100 - 90000001)'])('matches %s to the unit Möwe', (label) => {
     const unit = buildUnit({ name: 'Möwe' });
 
     expect(matchLabels([label], [unit])).toEqual([unit]);
   });
 
-  it('matches a label to the unit that an earlier import put its rows in', () => {
+  test('matches a label to the unit that an earlier import put its rows in', () => {
     const unit = buildUnit({ name: 'Loft' });
     const rows = [
       buildImportRow({ unitName: 'Double Room' }),
@@ -25,20 +25,20 @@ describe('matchUnits', () => {
     expect(matchUnits(rows, [unit], INITIAL_CHOICES).listRowUnits(rows[0])).toEqual([unit]);
   });
 
-  it('drafts new units with unused colours after the existing ones', () => {
+  test('drafts new units with unused colours after the existing ones', () => {
     expect(matchLabels(['Loft', 'Sea View'], [buildUnit()])).toMatchObject([
       { name: 'Loft', color: '#2563eb', sortOrder: 1, isNew: true },
       { name: 'Sea View', color: '#c2410c', sortOrder: 2, isNew: true },
     ]);
   });
 
-  it('drafts one unit for labels that differ only in case', () => {
+  test('drafts one unit for labels that differ only in case', () => {
     const [firstUnit, secondUnit] = matchLabels(['Loft', 'LOFT']);
 
     expect(secondUnit).toBe(firstUnit);
   });
 
-  it('shortens long labels to distinct names', () => {
+  test('shortens long labels to distinct names', () => {
     const title = 'Sunny apartment with a terrace by the old harbour';
 
     expect(matchLabels([`${title} A`, `${title} B`]).map(({ name }) => name)).toEqual([
@@ -47,18 +47,18 @@ describe('matchUnits', () => {
     ]);
   });
 
-  it('does not guess a unit for rows without a label', () => {
+  test('does not guess a unit for rows without a label', () => {
     expect(matchLabels([null], [buildUnit()])).toEqual([undefined]);
   });
 
-  it('prefers the owner’s choice to the suggestion', () => {
+  test('prefers the owner’s choice to the suggestion', () => {
     const unit = buildUnit();
     const nameByLabel = new Map().set('Loft', 'Garden Villa').set('Shed', null);
 
     expect(matchLabels(['Loft', 'Shed'], [unit], { nameByLabel })).toEqual([unit, null]);
   });
 
-  it.each([
+  test.each([
     [2, ['Double Room', 'Family Room']],
     [1, ['Double Room, Family Room']],
   ])('reads a comma in a row of %d rooms as %j', (roomCount, expectedNames) => {

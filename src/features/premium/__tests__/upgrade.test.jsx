@@ -2,7 +2,6 @@ import { render, screen } from '@testing-library/react-native';
 
 import { buildUnit } from '../../../../test/builders.js';
 import { createFakeBilling } from '../../../../test/fakes/createFakeBilling.js';
-import { createFakeServices } from '../../../../test/fakes/createFakeServices.js';
 import { openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
 import App from '../../../App.jsx';
 
@@ -11,7 +10,7 @@ function renderFreeTier(billingOptions) {
     units: [buildUnit({ name: 'Room 1' }), buildUnit({ name: 'Room 2' })],
     services: {
       billing: createFakeBilling(billingOptions),
-      config: { ...createFakeServices().config, isPremiumIncluded: false },
+      config: { isPremiumIncluded: false },
     },
   });
 }
