@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { createSignedInServices } from './createSignedInServices.js';
 import App from '../src/App.jsx';
@@ -11,12 +11,19 @@ export async function renderApp(options) {
   return { services, server };
 }
 
+/** `userEvent` advances timers outside `act`, so React may still have their updates to render. */
+function flushUpdates() {
+  return act(async () => {});
+}
+
 export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
+  await flushUpdates();
 }
 
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+  await flushUpdates();
 }
 
 export async function openMenuEntry(label) {
