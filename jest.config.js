@@ -17,5 +17,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   // The first test of a file that renders screens also pays for transforming React Native.
   testTimeout: 120_000,
+  // A worker's heap grows with each test file, and a large one exceeds Jest's timeout for exiting.
+  workerIdleMemoryLimit: '512MB',
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
 };
