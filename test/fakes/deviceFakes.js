@@ -84,14 +84,7 @@ export function createFakeFileSharing() {
 }
 
 export function createFakeViewCapture() {
-  const capturedSizes = [];
-  return {
-    capturedSizes,
-    async captureView(viewRef, size) {
-      capturedSizes.push(size);
-      return `file:///cache/capture-${capturedSizes.length}.png`;
-    },
-  };
+  return { captureView: async () => 'file:///cache/capture.png' };
 }
 
 export function createFakePhotoLibrary({ permission = 'granted' } = {}) {

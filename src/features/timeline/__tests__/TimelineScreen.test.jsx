@@ -10,7 +10,6 @@ const marta = buildReservation({ unitId: villa.id, checkIn: '2031-06-10', checkO
 const ken = buildReservation({ unitId: loft.id, guestName: 'Ken Ito' });
 
 beforeEach(() => setSystemTime('2031-06-10T09:00'));
-afterEach(() => jest.useRealTimers());
 
 function renderTimeline(options) {
   return renderApp({ units: [villa, loft], reservations: [marta], ...options });
@@ -89,12 +88,19 @@ describe('with a screen reader', () => {
 describe('Screenshot', () => {
   async function captureJune(configureServices) {
     const { services } = await renderTimeline();
-    configureServices(services);
+    configureServices?.(services);
     await pressControl('Screenshot');
     fireEvent.press(await screen.findByLabelText('June 2031'));
     fireEvent(screen.getByTestId('month-image', { includeHiddenElements: true }), 'layout');
     return services;
   }
+
+  test('saves the image to Photos', async () => {
+    const { photoLibrary } = await captureJune();
+
+    expect(await screen.findByText('June 2031 saved to Photos')).toBeOnTheScreen();
+    expect(photoLibrary.savedUris).toEqual(['file:///cache/capture.png']);
+  });
 
   test('shares the image when the photo permission is denied', async () => {
     const { fileSharing } = await captureJune(({ photoLibrary }) => {
