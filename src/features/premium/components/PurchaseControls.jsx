@@ -52,7 +52,6 @@ export default function PurchaseControls({ onPurchased }) {
     <>
       <Notice {...NOTICES_BY_STATUS[product === null ? 'unavailable' : transactionStatus]} />
       <ButtonLayout>
-        {' '}
         <Button
           label={product ? `Buy for ${product.priceText}` : 'Buy'}
           disabled={isDisabled}
