@@ -12,8 +12,16 @@ const TONE_ICONS = {
   neutral: 'information-circle',
 };
 
-/** An inline message with optional `children` below it. Renders nothing without a `message`. */
-export default function Notice({ message, tone = 'danger', children }) {
+/**
+ * An inline message with optional `children` below it. Renders nothing without a `message`.
+ * With `isAlert`, screen readers announce it when it appears.
+ */
+export default function Notice({
+  message,
+  tone = 'danger',
+  isAlert = tone === 'danger',
+  children,
+}) {
   const { colors, tones } = useTheme();
   const styles = useStyles(createStyles);
   if (!message) {
@@ -25,7 +33,7 @@ export default function Notice({ message, tone = 'danger', children }) {
       <Icon name={TONE_ICONS[tone]} size={18} color={foreground} />
       <View style={styles.content}>
         <LiveText
-          role={tone === 'danger' ? 'alert' : undefined}
+          role={isAlert ? 'alert' : undefined}
           variant="caption"
           color={foreground}
           style={styles.message}

@@ -79,7 +79,7 @@ export default function AvailabilityResults({ checkIn, checkOut, guestCount, onB
   return (
     <>
       {freeUnits.length === 0 ? (
-        <Notice tone="warning" message={`Nothing is free${party} on these dates.`} />
+        <Notice isAlert tone="warning" message={`Nothing is free${party} on these dates.`} />
       ) : (
         <Section
           title={`${formatCount(freeUnits.length, 'unit')} free for ${formatCount(nightCount, 'night')}`}

@@ -50,7 +50,10 @@ export default function PurchaseControls({ onPurchased }) {
 
   return (
     <>
-      <Notice {...NOTICES_BY_STATUS[product === null ? 'unavailable' : transactionStatus]} />
+      <Notice
+        isAlert
+        {...NOTICES_BY_STATUS[product === null ? 'unavailable' : transactionStatus]}
+      />
       <ButtonLayout>
         <Button
           label={product ? `Buy for ${product.priceText}` : 'Buy'}

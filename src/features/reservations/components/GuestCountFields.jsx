@@ -34,7 +34,7 @@ export default function GuestCountFields() {
         <CountField name="children" label="Children" min={0} />
       </FieldRow>
       {exceedsCapacity && (
-        <LiveText variant="caption" color="warning">
+        <LiveText role="alert" variant="caption" color="warning">
           {`${unit.name} usually sleeps ${unit.maxGuestCount}.`}
         </LiveText>
       )}

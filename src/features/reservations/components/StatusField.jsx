@@ -30,6 +30,7 @@ export default function StatusField({ reservation, hasPayments }) {
       </Field>
       {isBlock && reservation.guestName !== '' && (
         <Notice
+          isAlert
           tone="warning"
           message={`Saving as a block removes ${reservation.guestName}’s details and the price.`}
         />
