@@ -1,4 +1,5 @@
 import { expect, getDateFromToday, test } from './support/fixtures.js';
+import { holdRequest } from './support/holdRequest.js';
 import { waitForMail } from './support/mail.js';
 import { signInOwner } from './support/registerOwner.js';
 
@@ -29,6 +30,25 @@ test('a password change signs out only the other device', async ({ openApp, owne
   await page.getByRole('button', { name: 'Change password' }).click();
 
   await expect(otherDevice.page.getByText('Please sign in again')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
+test('a password change that finishes after Back closes no other screen', async ({
+  openApp,
+  owner,
+}) => {
+  const { page, openMenuEntry } = await openApp();
+  await openMenuEntry('Settings');
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await page.getByLabel('Current password').fill(owner.password);
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  const releaseRequest = await holdRequest(page, '**/auth/password-change');
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await releaseRequest('continue');
+
+  await expect(page.getByText('Password changed')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 

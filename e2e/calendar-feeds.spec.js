@@ -9,6 +9,7 @@ import {
   refreshFeed,
 } from './support/feedServer.js';
 import { test as baseTest, expect, getDateFromToday } from './support/fixtures.js';
+import { holdRequest } from './support/holdRequest.js';
 import { listMail, waitForMail } from './support/mail.js';
 import { startBeat } from './support/processes.js';
 import { runPython } from '../dev/server/python.js';
@@ -36,6 +37,28 @@ test('a pasted address brings its bookings in', async ({ openApp, unit, feedServ
   await getButton(page, 'Connect').click();
 
   await expect(page.getByText('Checked just now · 2 upcoming')).toBeVisible({ timeout: 60_000 });
+});
+
+test('a calendar that connects after its form was closed closes no other screen', async ({
+  openApp,
+  unit,
+  feedServer,
+}) => {
+  const feed = feedServer.addFeed({ body: buildCalendar([]) });
+  const { page, openMenuEntry } = await openApp();
+  await openMenuEntry('Calendar sync');
+  await getButton(page, `${unit.name} Not connected`).click();
+  await getButton(page, 'Connect a calendar').click();
+  await page.getByLabel('Calendar address').fill(feed.url);
+  const releaseRequest = await holdRequest(page, '**/calendar-feeds/*');
+  await getButton(page, 'Connect').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+
+  await releaseRequest('continue');
+
+  await getButton(page, /^Disconnect /).click();
+  await expect(getButton(page, 'Disconnect calendar')).toBeVisible();
 });
 
 test('changes on the feed server reach an open timeline', async ({

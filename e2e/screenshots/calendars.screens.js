@@ -5,6 +5,7 @@ import {
   provideFeedServer,
   refreshFeed,
 } from '../support/feedServer.js';
+import { holdRequest } from '../support/holdRequest.js';
 import { registerOwner } from '../support/registerOwner.js';
 import {
   test as baseTest,
@@ -84,12 +85,10 @@ test('connecting a calendar', async ({ openApp, owner }) => {
   const { page, openMenuEntry } = await openApp();
   await openMenuEntry('Calendar sync');
 
-  const heldRoute = new Promise((resolve) =>
-    page.route(CALENDARS_URL_PATTERN, resolve, { times: 1 }),
-  );
+  const releaseRequest = await holdRequest(page, CALENDARS_URL_PATTERN);
   await clickButton(page, 'Loft Not connected');
   await captureScreen(page, 'unit-calendars-loading');
-  await (await heldRoute).abort();
+  await releaseRequest('abort');
   await captureScreen(page, 'unit-calendars-error');
   await clickButton(page, 'Try again');
   await expect(page.getByText('Not set up')).toHaveCount(4);

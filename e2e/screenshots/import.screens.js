@@ -1,3 +1,4 @@
+import { holdRequest } from '../support/holdRequest.js';
 import {
   buildWorkbookFile,
   chooseFile,
@@ -30,14 +31,6 @@ function pressButton(page, name) {
 async function captureStep(page, heading, name) {
   await page.getByRole('heading', { name: heading }).waitFor();
   await captureScreen(page, name);
-}
-
-/** Holds the next request to `url`, and returns a function that calls a method of its route. */
-async function holdRequest(page, url) {
-  let resolveRoute;
-  const routePromise = new Promise((resolve) => (resolveRoute = resolve));
-  await page.route(url, (route) => resolveRoute(route), { times: 1 });
-  return async (methodName) => (await routePromise)[methodName]();
 }
 
 test('import steps', async ({ openApp, server }) => {

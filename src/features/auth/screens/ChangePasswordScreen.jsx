@@ -16,7 +16,9 @@ export default function ChangePasswordScreen({ navigation }) {
     async sendRequest(values) {
       await changePassword(values);
       showToast({ type: 'success', message: 'Password changed' });
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
 
