@@ -6,6 +6,7 @@ import { createFieldStyles } from './fieldStyles.js';
 import Icon from './Icon.jsx';
 import Touchable from './Touchable.jsx';
 import { useStyles } from '../contexts/ThemeContext.jsx';
+import { spacing } from '../styles/theme.js';
 
 /** A field that shows `valueText` and opens a picker when pressed. */
 export default function PickerField({
@@ -44,5 +45,5 @@ export default function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -6,11 +6,15 @@ import IconTile from './IconTile.jsx';
 import Touchable from './Touchable.jsx';
 import { spacing } from '../styles/theme.js';
 
-/** A row of a `RowGroup`. With `onPress` it is a button, and `trailing` defaults to a chevron. */
+/**
+ * A row of a `RowGroup`. With `onPress` it is a button, and `trailing` defaults to a chevron.
+ * A long `value` is truncated, and a long `figure` moves below the title.
+ */
 export default function Row({
   title,
   subtitle,
   value,
+  figure,
   icon,
   tone,
   onPress,
@@ -22,15 +26,18 @@ export default function Row({
   return (
     <Container style={styles.row} onPress={onPress} {...containerProps}>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="option" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="secondary">
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText variant="option" color={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="secondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {Boolean(figure) && <AppText variant="amount">{figure}</AppText>}
       </View>
       {Boolean(value) && (
         <AppText color="secondary" numberOfLines={1} style={styles.value}>
@@ -50,6 +57,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1, paddingVertical: 2 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexBasis: '50%', flexGrow: 1, paddingVertical: 2 },
   value: { maxWidth: '45%' },
 });

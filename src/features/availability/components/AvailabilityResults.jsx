@@ -1,6 +1,5 @@
 import { useDeferredValue } from 'react';
 
-import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
@@ -23,19 +22,15 @@ function FreeUnitRow({ unit, nightCount, onBook }) {
       leading={<UnitSwatch color={unit.color} />}
       title={unit.name}
       subtitle={feeCents !== null && `${formatMoney(feeCents)} a night`}
+      figure={feeCents !== null && formatMoney(feeCents * nightCount)}
       trailing={
-        <>
-          {feeCents !== null && (
-            <AppText variant="amount">{formatMoney(feeCents * nightCount)}</AppText>
-          )}
-          <Button
-            isCompact
-            variant="tinted"
-            label="Book"
-            aria-label={`Book ${unit.name}`}
-            onPress={onBook}
-          />
-        </>
+        <Button
+          isCompact
+          variant="tinted"
+          label="Book"
+          aria-label={`Book ${unit.name}`}
+          onPress={onBook}
+        />
       }
     />
   );

@@ -24,10 +24,6 @@ import { EXPORT_COLUMNS } from '../reservationWorkbook.js';
 const PRESET_NAMES = ['allDates', 'lastMonth', 'thisYear'];
 const COLUMN_LIST = EXPORT_COLUMNS.map((column) => column.header).join(', ');
 
-function FigureRow({ value, ...rowProps }) {
-  return <Row trailing={<AppText variant="amount">{value}</AppText>} {...rowProps} />;
-}
-
 export default function ExportScreen() {
   const formatter = useFormatter();
   const allReservations = useReservations();
@@ -71,12 +67,12 @@ export default function ExportScreen() {
           </Section>
           <Section title="In the file">
             <RowGroup>
-              <FigureRow title="Dates" value={describeRange(range, formatter)} />
-              <FigureRow title="Rows" value={formatter.formatInteger(reservations.length)} />
-              <FigureRow
+              <Row title="Dates" figure={describeRange(range, formatter)} />
+              <Row title="Rows" figure={formatter.formatInteger(reservations.length)} />
+              <Row
                 title="Revenue"
                 subtitle="Confirmed rows only"
-                value={formatter.formatMoney(revenueCents)}
+                figure={formatter.formatMoney(revenueCents)}
               />
               <Row title="Columns" subtitle={COLUMN_LIST} />
             </RowGroup>

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText.jsx';
 import Button from '../../../components/Button.jsx';
-import Icon from '../../../components/Icon.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
@@ -24,12 +22,7 @@ function PaymentRow({ payment, onPress }) {
       tone={isRefund ? 'warning' : 'accent'}
       title={label}
       subtitle={detail}
-      trailing={
-        <View style={styles.paymentAmount}>
-          <AppText variant="amount">{amount}</AppText>
-          <Icon name="chevron-forward" size={16} color="secondary" />
-        </View>
-      }
+      figure={amount}
       onPress={() => onPress(payment)}
     />
   );
@@ -69,6 +62,5 @@ export default function StatementCard({ paymentEditor }) {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.sm, paddingVertical: spacing.md },
-  paymentAmount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   addButton: { marginVertical: spacing.xs },
 });
