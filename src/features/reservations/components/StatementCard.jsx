@@ -6,6 +6,7 @@ import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import StatementLine from '../../../components/StatementLine.jsx';
 import { useFormatter } from '../../../contexts/LocaleContext.jsx';
+import { isPriceMissing } from '../../../domain/reservations.js';
 import { getBalanceLine, getPaymentLine, listPriceLines } from '../../../domain/statement.js';
 import { spacing } from '../../../styles/theme.js';
 import { useFormPrice } from '../hooks/useFormPrice.js';
@@ -33,6 +34,7 @@ export default function StatementCard({ paymentEditor }) {
   const { payments, openPayment, openNewPayment } = paymentEditor;
   const formatter = useFormatter();
   const price = useFormPrice();
+  const hasBalance = payments.length > 0 && !isPriceMissing(price);
   return (
     <Section title="Payments">
       <RowGroup role="group" aria-label="Payments">
@@ -46,7 +48,7 @@ export default function StatementCard({ paymentEditor }) {
           <PaymentRow key={payment.id} payment={payment} onPress={openPayment} />
         ))}
         <View style={styles.lines}>
-          {payments.length > 0 && <StatementLine isTotal line={getBalanceLine(price, payments)} />}
+          {hasBalance && <StatementLine isTotal line={getBalanceLine(price, payments)} />}
           <Button
             label="Add payment or refund"
             icon="add"

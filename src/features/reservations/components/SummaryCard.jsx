@@ -7,7 +7,11 @@ import Badge from '../../../components/Badge.jsx';
 import Card from '../../../components/Card.jsx';
 import { useFormatter, useToday } from '../../../contexts/LocaleContext.jsx';
 import { getReservationBadge } from '../../../domain/reservationBadge.js';
-import { BOOKING_SOURCE_LABELS, STATUS_LABELS } from '../../../domain/reservations.js';
+import {
+  BOOKING_SOURCE_LABELS,
+  isPriceMissing,
+  STATUS_LABELS,
+} from '../../../domain/reservations.js';
 import { getBalanceLine } from '../../../domain/statement.js';
 import { useIsRecordingPayments } from '../../../hooks/useRecords.js';
 import { spacing } from '../../../styles/theme.js';
@@ -41,7 +45,7 @@ export default function SummaryCard({ paymentEditor, actions }) {
   const today = useToday();
   const price = useFormPrice();
   const [checkIn, checkOut] = useWatch({ name: ['checkIn', 'checkOut'] });
-  const isRecordingPayments = useIsRecordingPayments();
+  const hasBalance = useIsRecordingPayments() && !isPriceMissing(price);
   const { status, bookingSource } = price;
   const badge = getReservationBadge({ status, checkIn, checkOut }, today);
   return (
@@ -53,7 +57,7 @@ export default function SummaryCard({ paymentEditor, actions }) {
             <Badge label={BOOKING_SOURCE_LABELS[bookingSource]} tone="neutral" />
           )}
         </View>
-        {isRecordingPayments && <Balance price={price} payments={paymentEditor.payments} />}
+        {hasBalance && <Balance price={price} payments={paymentEditor.payments} />}
       </View>
       <QuickActions actions={actions} onAddPayment={paymentEditor.openNewPayment} />
     </Card>
