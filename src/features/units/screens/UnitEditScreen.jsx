@@ -35,8 +35,10 @@ export default function UnitEditScreen({ navigation, route }) {
   const { saveUnit, deleteUnit, discardRejection } = useRecordActions();
   const { formatAmountInput } = useFormatter();
   const deleteDialog = useDisclosure();
+  const [isRemoving, setIsRemoving] = useState(false);
 
   const editedUnit = rejection?.record ?? storedUnit;
+  const isDeletedElsewhere = Boolean(unitId) && !editedUnit && !isRemoving;
   const [initialUnit] = useState(
     editedUnit ?? { ...UNIT_DEFAULTS, name: '', color: findLeastUsedColor(units) },
   );
@@ -52,6 +54,11 @@ export default function UnitEditScreen({ navigation, route }) {
     const sortOrder = storedUnit?.sortOrder ?? getNextSortOrder(units);
     return commitAndClose(() => saveUnit({ id: unitId, sortOrder, ...fields }));
   });
+
+  function removeAndClose(removeRecord) {
+    setIsRemoving(true);
+    return commitAndClose(removeRecord);
+  }
 
   return (
     <Screen
@@ -79,8 +86,11 @@ export default function UnitEditScreen({ navigation, route }) {
         {rejection && (
           <RejectionNotice
             rejection={rejection}
-            onDiscard={() => commitAndClose(() => discardRejection(rejection.id))}
+            onDiscard={() => removeAndClose(() => discardRejection(rejection.id))}
           />
+        )}
+        {isDeletedElsewhere && (
+          <Notice tone="warning" message="This unit has been deleted. Saving restores it." />
         )}
         <TextField
           control={control}
@@ -135,7 +145,7 @@ export default function UnitEditScreen({ navigation, route }) {
       {storedUnit && deleteDialog.isVisible && (
         <DeleteUnitDialog
           unit={storedUnit}
-          onConfirm={() => commitAndClose(() => deleteUnit(unitId))}
+          onConfirm={() => removeAndClose(() => deleteUnit(unitId))}
           onClose={deleteDialog.close}
         />
       )}
