@@ -30,6 +30,7 @@ export default function ChangePasswordScreen({ navigation }) {
           control={form.control}
           label="Current password"
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
         <PasswordField

@@ -39,6 +39,7 @@ export default function ResetPasswordScreen({ navigation, route }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <PasswordField
