@@ -89,10 +89,11 @@ test('gives the same reservations and revenue when an export is imported', async
   owner,
   server,
 }) => {
-  await owner.insertRecords(buildSampleGuesthouse(getDateFromToday(0)));
+  const now = new Date('2031-06-10T12:00:00Z');
+  await owner.insertRecords(buildSampleGuesthouse('2031-06-10'));
   const newOwner = await registerOwner(server);
-  const source = await openApp();
-  const target = await openApp({ owner: newOwner });
+  const source = await openApp({ now });
+  const target = await openApp({ owner: newOwner, now });
   const expectedRevenue = await readRevenue(source);
   await source.openMenuEntry('Export');
   const downloadPromise = source.page.waitForEvent('download');

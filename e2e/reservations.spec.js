@@ -2,8 +2,8 @@ import { createReservationFormPage } from './pages/reservationFormPage.js';
 import { expect, getDateFromToday, test } from './support/fixtures.js';
 import { SEEDED_DATES, seedReservation } from './support/seedReservation.js';
 
-async function openDeviceWithForm(openApp) {
-  const device = await openApp();
+async function openDeviceWithForm(openApp, options) {
+  const device = await openApp(options);
   return { ...device, form: createReservationFormPage(device.page) };
 }
 
@@ -113,8 +113,9 @@ test('a deposit kept after a cancellation has its own line in Revenue', async ({
   openApp,
   owner,
 }) => {
-  const { id } = await seedReservation(owner, { checkIn: getDateFromToday(0) });
-  const { page, form, openMenuEntry } = await openDeviceWithForm(openApp);
+  const { id } = await seedReservation(owner, { checkIn: '2031-06-10', checkOut: '2031-06-13' });
+  const now = new Date('2031-06-09T12:00:00Z');
+  const { page, form, openMenuEntry } = await openDeviceWithForm(openApp, { now });
   await form.openById(id);
   await form.addPayment({ amount: '100' });
   await form.cancelReservation();

@@ -6,9 +6,12 @@ import { addDays, fromLocalInstant } from '../../src/domain/dates.js';
 
 export { expect };
 
+// Read once, so that a test that runs across midnight arranges and asserts the same dates.
+const TODAY = fromLocalInstant(new Date());
+
 /** Returns the date `dayCount` days from today, as `YYYY-MM-DD`. */
 export function getDateFromToday(dayCount) {
-  return addDays(fromLocalInstant(new Date()), dayCount);
+  return addDays(TODAY, dayCount);
 }
 
 export const test = baseTest.extend({
