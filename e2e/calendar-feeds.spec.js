@@ -110,11 +110,11 @@ test('a name and price entered offline survive a change of dates', async ({
 }) => {
   const feed = feedServer.addFeed({ body: buildCalendar([{ days: [1, 3] }]) });
   const storedFeed = await connectFeed(owner, unit, feed);
-  const { page, touch, setOffline } = await openApp();
+  const { page, setOffline } = await openApp();
   await expect(getButton(page, /^Airbnb guest, Loft/)).toBeVisible();
   await setOffline(true);
 
-  await touch.tap(getButton(page, /^Airbnb guest, Loft/));
+  await getButton(page, /^Airbnb guest, Loft/).tap();
   const form = createReservationFormPage(page);
   await form.fillFields({ guestName: 'Ken Ito', nightlyFee: '90' });
   await form.saveReservation();
@@ -123,7 +123,7 @@ test('a name and price entered offline survive a change of dates', async ({
   await setOffline(false);
 
   await expect(getButton(page, /^Ken Ito, Loft.*3 nights/)).toBeVisible();
-  expect(await owner.listRecords('reservations')).toMatchObject([{ total: '270.00' }]);
+  await expect.poll(() => owner.listRecords('reservations')).toMatchObject([{ total: '270.00' }]);
   expect(await page.getByText('Changed on another device').count()).toBe(0);
 });
 
@@ -137,9 +137,9 @@ test('"Not a guest" turns a closure into a block for good', async ({
     buildCalendar([{ days, summary: 'CLOSED - Not available' }], PRODUCT_IDS.bookingCom);
   const feed = feedServer.addFeed({ body: buildClosure([1, 3]) });
   const storedFeed = await connectFeed(owner, unit, feed);
-  const { page, touch } = await openApp();
+  const { page } = await openApp();
 
-  await touch.tap(getButton(page, /^Booking.com guest, Loft/));
+  await getButton(page, /^Booking.com guest, Loft/).tap();
   await getButton(page, 'Not a guest').click();
   await getButton(page, 'Make it a block').click();
   await expect(getButton(page, /^Blocked, Loft/)).toBeVisible();

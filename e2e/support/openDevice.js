@@ -64,9 +64,13 @@ export async function openDevice(context, { server, safeAreaInsets, previewOptio
       await menuButton.waitFor();
     },
 
+    /** Resolves once the offline banner has moved the content below it. */
     async setOffline(isOffline) {
       await context.setOffline(isOffline);
       await page.evaluate(setNetworkState, isOffline ? 'offline' : 'online');
+      if (isOffline) {
+        await page.getByText('Offline — changes will sync.').first().waitFor({ state: 'attached' });
+      }
     },
 
     /** Relaunches the app. A phone has its bundle installed, so this also works offline. */
