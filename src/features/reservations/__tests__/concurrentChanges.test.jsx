@@ -113,6 +113,7 @@ describe('a rejected edit', () => {
     await renderRejectedEdit();
 
     await pressControl('Discard this change');
+    await pressControl('Discard change');
 
     expect(await screen.findByText('All clear')).toBeVisible();
   });
