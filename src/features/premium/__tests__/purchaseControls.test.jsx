@@ -1,25 +1,28 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createSignedInServices } from '../../../../test/createSignedInServices.js';
-import { openMenuEntry, pressControl } from '../../../../test/renderApp.jsx';
-import App from '../../../App.jsx';
+import { openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
 
-async function openUpgrade(renderOptions) {
-  const config = { isPremiumIncluded: false };
-  const { services } = await createSignedInServices({ services: { config } });
-  render(<App services={services} />, renderOptions);
-  await openMenuEntry('Upgrade');
+/** React Native reports each of these as an error, and the test renderer does not. */
+function listStringsOutsideText({ type, children }) {
+  if (type === 'Text') {
+    return [];
+  }
+  return children.flatMap((child) =>
+    typeof child === 'string' ? [child] : listStringsOutsideText(child),
+  );
 }
 
-test('Upgrade renders no string outside a Text', async () => {
-  await openUpgrade({ unstable_validateStringsRenderedWithinText: true });
+beforeEach(async () => {
+  await renderApp({ services: { config: { isPremiumIncluded: false } } });
+  await openMenuEntry('Upgrade');
+  await screen.findByRole('button', { name: 'Buy for €29.99' });
+});
 
-  expect(await screen.findByRole('button', { name: 'Buy for €29.99' })).toBeOnTheScreen();
+test('Upgrade renders no string outside a Text', () => {
+  expect(listStringsOutsideText(screen.root)).toEqual([]);
 });
 
 test('the result of Restore is announced to screen readers', async () => {
-  await openUpgrade();
-
   await pressControl('Restore purchase');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/^No earlier purchase/);
