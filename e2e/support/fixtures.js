@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { openDevice } from './openDevice.js';
 import { registerOwner } from './registerOwner.js';
+import { setDeviceTime } from './setDeviceTime.js';
 import { addDays, fromLocalInstant } from '../../src/domain/dates.js';
 
 export { expect };
@@ -33,7 +34,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
-      if (now) await context.clock.setSystemTime(now);
+      if (now) await setDeviceTime(context, now);
       const device = await openDevice(context, { server, safeAreaInsets, previewOptions });
       if (owner) await device.signIn(owner);
       return device;
