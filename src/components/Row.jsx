@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  texts: { flexBasis: '50%', flexGrow: 1, paddingVertical: 2 },
+  texts: { flexBasis: '55%', flexGrow: 1, paddingVertical: 2 },
   value: { maxWidth: '45%' },
 });
