@@ -24,6 +24,6 @@ def get_reservation_title(reservation: Reservation) -> str:
 
 def format_date_range(start: date, end: date) -> str:
     if (start.year, start.month) == (end.year, end.month):
-        return f"{start.day}–{format_date(end, 'j M Y')}"
+        return f"{start.day} – {format_date(end, 'j M Y')}"
     start_format = "j M" if start.year == end.year else "j M Y"
     return f"{format_date(start, start_format)} – {format_date(end, 'j M Y')}"

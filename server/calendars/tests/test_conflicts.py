@@ -49,7 +49,8 @@ def test_conflict_sends_one_mail(conflicting_reservation, poll_events, mailoutbo
     [message] = mailoutbox
     assert (message.to, message.subject) == (["ana@example.com"], "Double booking in Garden Room")
     assert (
-        "Garden Room: Airbnb guest (12–15 Jun 2031)\n  overlaps with Marta & Co (10–13 Jun 2031)"
+        "Garden Room: Airbnb guest (12 – 15 Jun 2031)\n"
+        "  overlaps with Marta & Co (10 – 13 Jun 2031)"
     ) in message.body
 
 

@@ -36,7 +36,7 @@ def test_reservations_may_share_a_day_but_not_a_night(
 @pytest.mark.parametrize(
     ("fields", "expected_message"),
     [
-        ({}, "Overlaps with Marta (10–13 Jun 2031)."),
+        ({}, "Overlaps with Marta (10 – 13 Jun 2031)."),
         (
             {"status": "tentative", "check_out": date(2031, 7, 2)},
             "Overlaps with Marta (10 Jun – 2 Jul 2031).",
@@ -45,16 +45,16 @@ def test_reservations_may_share_a_day_but_not_a_night(
             {"check_in": date(2030, 6, 11), "check_out": date(2031, 6, 11)},
             "Overlaps with Marta (11 Jun 2030 – 11 Jun 2031).",
         ),
-        ({"status": "blocked"}, "Overlaps with Blocked (10–13 Jun 2031)."),
+        ({"status": "blocked"}, "Overlaps with Blocked (10 – 13 Jun 2031)."),
         (
             {"status": "blocked", "description": "Roof\nCall Ali"},
-            "Overlaps with Roof (10–13 Jun 2031).",
+            "Overlaps with Roof (10 – 13 Jun 2031).",
         ),
         (
             {"guest_name": "", "booking_source": "bookingCom"},
-            "Overlaps with Booking.com guest (10–13 Jun 2031).",
+            "Overlaps with Booking.com guest (10 – 13 Jun 2031).",
         ),
-        ({"guest_name": "", "booking_source": "other"}, "Overlaps with Guest (10–13 Jun 2031)."),
+        ({"guest_name": "", "booking_source": "other"}, "Overlaps with Guest (10 – 13 Jun 2031)."),
     ],
 )
 def test_overlap_message_names_the_guest_and_dates(api_client, unit, fields, expected_message):

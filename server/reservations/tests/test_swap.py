@@ -74,7 +74,7 @@ def test_swap_that_overlaps_a_third_reservation_moves_neither(api_client, first,
 
     assert (response.status_code, response.json()["message"]) == (
         409,
-        "Overlaps with Lena (14–17 Jun 2031).",
+        "Overlaps with Lena (14 – 17 Jun 2031).",
     )
     assert list_unit_names(first, second) == ["A", "B"]
 

@@ -23,7 +23,7 @@ import { useReloadCalendars } from '../hooks/useUnitCalendars.js';
 import { PLATFORMS } from '../platforms.js';
 
 /** Takes `{ unitId }` for a new feed, and also `{ feedId, bookingSource }` to replace a URL. */
-export default function CalendarFeedEditScreen({ navigation, route: { params } }) {
+export default function CalendarFeedEditScreen({ route: { params } }) {
   const { clipboard, createId } = useServices();
   const apiClient = useApiClient();
   const reloadCalendars = useReloadCalendars();
@@ -37,17 +37,11 @@ export default function CalendarFeedEditScreen({ navigation, route: { params } }
   });
   const { commitAndClose, discardDialogProps } = useFormExit(formState.isDirty);
 
-  async function handleFeedSaved() {
-    await reloadCalendars();
-    // Closing removes the top screen, which after a slow request can be another one.
-    if (navigation.isFocused()) {
-      await commitAndClose(() => {});
-    }
-  }
-
   const submitForm = handleSubmit(({ url }) =>
-    saveFeed(apiClient, { feedId, unitId: params.unitId, url }).then(handleFeedSaved, (error) =>
-      setError('url', { message: error.fields?.url ?? error.message }, { shouldFocus: true }),
+    saveFeed(apiClient, { feedId, unitId: params.unitId, url }).then(
+      () => commitAndClose(reloadCalendars),
+      (error) =>
+        setError('url', { message: error.fields?.url ?? error.message }, { shouldFocus: true }),
     ),
   );
 
