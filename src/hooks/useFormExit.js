@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useCloseScreen } from './useCloseScreen.js';
 import { useServices } from '../contexts/ServicesContext.jsx';
 import { STORAGE_FAILURE_MESSAGE } from '../utils/toasts.js';
 
@@ -10,6 +11,7 @@ import { STORAGE_FAILURE_MESSAGE } from '../utils/toasts.js';
  */
 export function useFormExit(hasUnsavedChanges) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { crashReporter } = useServices();
   const isCommittingRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
@@ -31,7 +33,7 @@ export function useFormExit(hasUnsavedChanges) {
     isCommittingRef.current = true;
     try {
       await writeRecord();
-      navigation.goBack();
+      closeScreen();
     } catch (error) {
       isCommittingRef.current = false;
       crashReporter.captureError(error);

@@ -1,6 +1,7 @@
 import AppText from '../../../components/AppText.jsx';
 import Screen from '../../../components/Screen.jsx';
 import ScrollContent from '../../../components/ScrollContent.jsx';
+import { useCloseScreen } from '../../../hooks/useCloseScreen.js';
 import { useSessionActions } from '../../../hooks/useSession.js';
 import { showToast } from '../../../utils/toasts.js';
 import { passwordChangeSchema } from '../authSchemas.js';
@@ -8,7 +9,8 @@ import PasswordField from '../components/PasswordField.jsx';
 import SubmitButton from '../components/SubmitButton.jsx';
 import { useRequestForm } from '../hooks/useRequestForm.js';
 
-export default function ChangePasswordScreen({ navigation }) {
+export default function ChangePasswordScreen() {
+  const closeScreen = useCloseScreen();
   const { changePassword } = useSessionActions();
   const form = useRequestForm({
     schema: passwordChangeSchema,
@@ -16,9 +18,7 @@ export default function ChangePasswordScreen({ navigation }) {
     async sendRequest(values) {
       await changePassword(values);
       showToast({ type: 'success', message: 'Password changed' });
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     },
   });
 
