@@ -23,10 +23,10 @@ function SummaryItem({ value, label, color, ...touchableProps }) {
       style={[styles.item, styles.countItem]}
       {...touchableProps}
     >
-      <GridText variant="amount" color={color} style={styles.value}>
+      <GridText adjustsFontSizeToFit variant="amount" color={color} style={styles.value}>
         {value}
       </GridText>
-      <GridText variant="smallCaption" color="secondary" style={styles.label}>
+      <GridText adjustsFontSizeToFit variant="smallCaption" color="secondary" style={styles.label}>
         {label}
       </GridText>
     </Touchable>
@@ -97,7 +97,7 @@ const createStyles = ({ colors, fonts, spacing }) =>
     },
     item: { alignItems: 'center', paddingVertical: spacing.sm },
     countItem: { flex: 1 },
-    revenueItem: { minWidth: '25%', maxWidth: '40%', paddingHorizontal: spacing.sm },
+    revenueItem: { minWidth: '25%', maxWidth: '36%', paddingHorizontal: spacing.sm },
     value: { fontFamily: fonts.bold, fontSize: 17 },
     label: { fontSize: 12, lineHeight: 16 },
     divider: { width: 1, marginVertical: spacing.sm + 2, backgroundColor: colors.border },
