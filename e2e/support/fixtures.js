@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { openDevice } from './openDevice.js';
 import { registerOwner } from './registerOwner.js';
+import { rejectStringsOutsideText } from './rejectStringsOutsideText.js';
 import { setDeviceTime } from './setDeviceTime.js';
 import { addDays, fromLocalInstant } from '../../src/domain/dates.js';
 
@@ -17,6 +18,7 @@ export function getDateFromToday(dayCount) {
 
 export const test = baseTest.extend({
   safeAreaInsets: [null, { option: true }],
+  shouldCheckStrings: [true, { option: true }],
 
   server: [
     ({}, provide) => provide(JSON.parse(process.env.STAYLINE_TEST_SERVER)),
@@ -26,7 +28,10 @@ export const test = baseTest.extend({
   owner: async ({ server }, provide) => provide(await registerOwner(server)),
 
   /** Each call opens one more device. An uncaught error on any of them fails the test. */
-  async openApp({ browser, owner: defaultOwner, safeAreaInsets, server }, provide) {
+  async openApp(
+    { browser, owner: defaultOwner, safeAreaInsets, server, shouldCheckStrings },
+    provide,
+  ) {
     const contexts = [];
     const pageErrors = [];
 
@@ -34,6 +39,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      if (shouldCheckStrings) await context.addInitScript(rejectStringsOutsideText);
       if (now) await setDeviceTime(context, now);
       const device = await openDevice(context, { server, safeAreaInsets, previewOptions });
       if (owner) await device.signIn(owner);
