@@ -16,7 +16,8 @@ export function useRestoreReservation() {
   function findRestoreError(reservation) {
     const { unitsById, reservationsByUnitId } = readRecords();
     if (!unitsById.has(reservation.unitId)) {
-      return 'Its unit has been deleted.';
+      const hint = unitsById.size > 0 ? 'Choose another in Recently deleted.' : 'Add a unit first.';
+      return `Its unit has been deleted. ${hint}`;
     }
     const unitReservations = reservationsByUnitId.get(reservation.unitId) ?? [];
     const overlappingReservation =

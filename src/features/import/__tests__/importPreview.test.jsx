@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { renderImport } from './renderImport.js';
+import { pressContinue, renderImport } from './renderImport.js';
 import { createFakeLocale } from '../../../../test/fakes/deviceFakes.js';
 import { fillField, pressControl } from '../../../../test/renderApp.jsx';
 
@@ -55,7 +55,7 @@ describe('reading a file', () => {
     await pressControl('Choose a file');
     expect(await screen.findByRole('radio', { name: 'Turkish' })).toBeChecked();
 
-    await pressControl('Continue');
+    await pressContinue();
 
     await screen.findByText('Check the columns');
     expect(listRequestBodies('POST /imports/preview')[1].get('encoding')).toBe('windows-1254');
@@ -89,8 +89,8 @@ describe('checking the columns', () => {
     await findContinueButton({ disabled: true });
 
     await fillField('Exchange rate for USD', '0,5');
-    await pressControl('Continue');
-    await pressControl('Continue');
+    await pressContinue();
+    await pressContinue();
 
     expect(screen.getByRole('radio', { name: '1 new, €120.00 revenue' })).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { BATCH, openReview, renderImport, UNIT } from './renderImport.js';
+import { BATCH, openReview, pressContinue, renderImport, UNIT } from './renderImport.js';
 import { buildReservation, buildUnit } from '../../../../test/builders.js';
 import { fillField, pressControl } from '../../../../test/renderApp.jsx';
 
@@ -126,11 +126,11 @@ describe('importing on the free tier', () => {
   test('needs no purchase once the third unit is left out', async () => {
     await renderImport({ services: FREE_TIER, getPreview: () => TWO_NEW_UNITS });
     await pressControl('Choose a file');
-    await pressControl('Continue');
+    await pressContinue();
 
     await pressControl('Shed, 1 row, new unit Shed');
     await pressControl('Leave these rows out');
-    await pressControl('Continue');
+    await pressContinue();
 
     expect(screen.getByRole('button', { name: 'Import 1 reservation' })).toBeEnabled();
   });
@@ -143,4 +143,15 @@ describe('importing on the free tier', () => {
 
     expect(screen.getByRole('button', { name: 'Import 2 reservations' })).toBeEnabled();
   });
+});
+
+test('a double tap on Continue stops at the review', async () => {
+  await renderImport();
+  await pressControl('Choose a file');
+  await pressContinue();
+
+  await pressControl('Continue');
+  await pressControl('Import 1 reservation');
+
+  expect(screen.getByRole('button', { name: 'Import 1 reservation' })).toBeOnTheScreen();
 });

@@ -1,6 +1,9 @@
+import { act } from '@testing-library/react-native';
+
 import { buildUnit } from '../../../../test/builders.js';
 import { buildPreviewBody } from '../../../../test/importBuilders.js';
 import { openMenuEntry, pressControl, renderApp } from '../../../../test/renderApp.jsx';
+import { DOUBLE_TAP_MS } from '../../../components/DoubleTapGuard.jsx';
 
 export const UNIT = buildUnit();
 export const BATCH = {
@@ -44,8 +47,13 @@ export async function renderImport({
   return { server, services, listRequestBodies };
 }
 
+export async function pressContinue() {
+  await pressControl('Continue');
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS));
+}
+
 export async function openReview() {
   await pressControl('Choose a file');
-  await pressControl('Continue');
-  await pressControl('Continue');
+  await pressContinue();
+  await pressContinue();
 }

@@ -4,6 +4,7 @@ import ColumnsStep from './ColumnsStep.jsx';
 import ReviewStep from './ReviewStep.jsx';
 import RunStep from './RunStep.jsx';
 import UnitsStep from './UnitsStep.jsx';
+import DoubleTapGuard from '../../../components/DoubleTapGuard.jsx';
 import { showToast } from '../../../utils/toasts.js';
 import { useBackAction } from '../hooks/useBackAction.js';
 import { useImportPlan } from '../hooks/useImportPlan.js';
@@ -34,23 +35,27 @@ export default function ImportWizard({ filePreview }) {
     run.resetImport();
   }
 
-  if (hasStarted) {
-    return (
-      <RunStep
-        run={run}
-        importName={importName}
-        restartLabel={hasOtherSheets ? 'Import another sheet' : 'Import another file'}
-        onRestart={hasOtherSheets ? returnToColumns : closeFile}
-      />
-    );
+  function renderStep() {
+    if (hasStarted) {
+      return (
+        <RunStep
+          run={run}
+          importName={importName}
+          restartLabel={hasOtherSheets ? 'Import another sheet' : 'Import another file'}
+          onRestart={hasOtherSheets ? returnToColumns : closeFile}
+        />
+      );
+    }
+    if (step === 'columns') {
+      return (
+        <ColumnsStep filePreview={filePreview} plan={plan} onContinue={() => setStep('units')} />
+      );
+    }
+    if (step === 'units') {
+      return <UnitsStep preview={preview} plan={plan} onContinue={() => setStep('review')} />;
+    }
+    return <ReviewStep plan={plan} onImport={() => run.startImport(plan.review, importName)} />;
   }
-  if (step === 'columns') {
-    return (
-      <ColumnsStep filePreview={filePreview} plan={plan} onContinue={() => setStep('units')} />
-    );
-  }
-  if (step === 'units') {
-    return <UnitsStep preview={preview} plan={plan} onContinue={() => setStep('review')} />;
-  }
-  return <ReviewStep plan={plan} onImport={() => run.startImport(plan.review, importName)} />;
+
+  return <DoubleTapGuard contentKey={step}>{renderStep()}</DoubleTapGuard>;
 }

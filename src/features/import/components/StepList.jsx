@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import ScreenFooter from '../../../components/ScreenFooter.jsx';
+import VirtualList from '../../../components/VirtualList.jsx';
 import { useContentStyle } from '../../../hooks/useLayout.js';
 import { spacing } from '../../../styles/theme.js';
 
@@ -10,7 +10,7 @@ export default function StepList({ items, renderItem, footer, children, ...listP
   const contentStyle = useContentStyle();
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         contentContainerStyle={contentStyle}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import EmptyState from '../../../components/EmptyState.jsx';
 import OptionRow from '../../../components/OptionRow.jsx';
 import Screen from '../../../components/Screen.jsx';
 import TextBox from '../../../components/TextBox.jsx';
+import VirtualList from '../../../components/VirtualList.jsx';
 import { normalizeSearchText } from '../../../domain/text.js';
 import { useContentStyle } from '../../../hooks/useLayout.js';
 import { spacing } from '../../../styles/theme.js';
@@ -58,7 +58,7 @@ export default function CurrencyScreen({ navigation }) {
           message="Try its three-letter code, such as CHF."
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={codes}
           keyExtractor={(code) => code}
           keyboardDismissMode="on-drag"

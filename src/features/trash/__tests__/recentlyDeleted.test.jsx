@@ -48,3 +48,29 @@ test('a reservation of a deleted unit is restored to the chosen unit', async () 
     }),
   );
 });
+
+test('a restore without any unit says to add one', async () => {
+  await restoreMarta({
+    units: [{ ...unit, deletedAt: '2031-05-31T10:00:00.000Z' }],
+    reservations: [deletedReservation],
+  });
+
+  expect(
+    screen.getByText('Not restored. Its unit has been deleted. Add a unit first.'),
+  ).toBeOnTheScreen();
+});
+
+test('a double tap on Restore does not restore the next row', async () => {
+  const nextReservation = buildReservation({
+    unitId: unit.id,
+    guestName: 'Ken Ito',
+    checkIn: '2031-07-01',
+    checkOut: '2031-07-04',
+    deletedAt: '2031-05-29T10:00:00.000Z',
+  });
+  await restoreMarta({ reservations: [deletedReservation, nextReservation] });
+
+  await pressControl('Restore Ken Ito');
+
+  expect(screen.getByRole('button', { name: 'Restore Ken Ito' })).toBeOnTheScreen();
+});

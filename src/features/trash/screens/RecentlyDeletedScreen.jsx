@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import AppText from '../../../components/AppText.jsx';
+import DoubleTapGuard from '../../../components/DoubleTapGuard.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import FirstSyncGate from '../../../components/FirstSyncGate.jsx';
 import OptionSheet from '../../../components/OptionSheet.jsx';
 import Screen from '../../../components/Screen.jsx';
 import UnitSwatch from '../../../components/UnitSwatch.jsx';
+import VirtualList from '../../../components/VirtualList.jsx';
 import { useContentStyle } from '../../../hooks/useLayout.js';
 import { useDeletedReservations, useUnits } from '../../../hooks/useRecords.js';
 import { useRestoreReservation } from '../../../hooks/useRestoreReservation.js';
@@ -37,19 +38,21 @@ export default function RecentlyDeletedScreen() {
         {reservations.length === 0 ? (
           <EmptyState icon="trash-outline" title="Nothing deleted" message={RETENTION_MESSAGE} />
         ) : (
-          <FlashList
-            data={reservations}
-            keyExtractor={({ id }) => id}
-            contentContainerStyle={contentStyle}
-            ListHeaderComponent={
-              <AppText variant="caption" color="secondary">
-                {RETENTION_MESSAGE}
-              </AppText>
-            }
-            renderItem={({ item }) => (
-              <DeletedReservationCard reservation={item} onRestore={handleRestore} />
-            )}
-          />
+          <DoubleTapGuard contentKey={reservations.length}>
+            <VirtualList
+              data={reservations}
+              keyExtractor={({ id }) => id}
+              contentContainerStyle={contentStyle}
+              ListHeaderComponent={
+                <AppText variant="caption" color="secondary">
+                  {RETENTION_MESSAGE}
+                </AppText>
+              }
+              renderItem={({ item }) => (
+                <DeletedReservationCard reservation={item} onRestore={handleRestore} />
+              )}
+            />
+          </DoubleTapGuard>
         )}
       </FirstSyncGate>
       <OptionSheet
