@@ -1,4 +1,5 @@
-import { getMonth } from './dates.js';
+import { addDays, getMonth } from './dates.js';
+import { MAX_NIGHT_COUNT } from './limits.js';
 import { findCheckInIndex, listCheckInsInRange } from './overlap.js';
 
 /** Returns those of `sortedReservations` that count in the totals of `range` (`null`: all). */
@@ -20,8 +21,13 @@ export function findTodayIndex(sortedReservations, today) {
 
 /** Puts current and upcoming reservations first, and then past ones, latest first. */
 export function orderSearchResults(sortedReservations, today) {
-  const pastReservations = sortedReservations.filter(({ checkOut }) => checkOut < today);
-  return sortedReservations
+  // Every reservation before `recentIndex` has ended, so most of a long history needs no check.
+  const recentIndex = findCheckInIndex(sortedReservations, addDays(today, -MAX_NIGHT_COUNT));
+  const recentReservations = sortedReservations.slice(recentIndex);
+  const pastReservations = sortedReservations
+    .slice(0, recentIndex)
+    .concat(recentReservations.filter(({ checkOut }) => checkOut < today));
+  return recentReservations
     .filter(({ checkOut }) => checkOut >= today)
     .concat(pastReservations.reverse());
 }

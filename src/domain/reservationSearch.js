@@ -1,21 +1,17 @@
 import { getReservationTitle } from './reservations.js';
 import { normalizeSearchText } from './text.js';
 
-/** Records are immutable, so an entry stays valid for the lifetime of its key. */
-const searchTextByReservation = new WeakMap();
-
-function getSearchText(reservation) {
-  let searchText = searchTextByReservation.get(reservation);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(getReservationTitle(reservation));
-    searchTextByReservation.set(reservation, searchText);
-  }
-  return searchText;
-}
+/** Lists are immutable, so an entry stays valid for the lifetime of its key. */
+const searchTextsByList = new WeakMap();
 
 /** Normalizes the names in advance, which would otherwise delay the first keystroke. */
 export function warmSearchCache(reservations) {
-  reservations.forEach(getSearchText);
+  if (!searchTextsByList.has(reservations)) {
+    searchTextsByList.set(
+      reservations,
+      reservations.map((reservation) => normalizeSearchText(getReservationTitle(reservation))),
+    );
+  }
 }
 
 /** Returns those of `reservations` whose guest name or unit name contains `query`. */
@@ -24,14 +20,15 @@ export function searchReservations(reservations, units, query) {
   if (normalizedQuery === '') {
     return reservations;
   }
+  warmSearchCache(reservations);
+  const searchTexts = searchTextsByList.get(reservations);
   const matchingUnitIds = new Set(
     units
       .filter((unit) => normalizeSearchText(unit.name).includes(normalizedQuery))
       .map((unit) => unit.id),
   );
   return reservations.filter(
-    (reservation) =>
-      matchingUnitIds.has(reservation.unitId) ||
-      getSearchText(reservation).includes(normalizedQuery),
+    (reservation, index) =>
+      searchTexts[index].includes(normalizedQuery) || matchingUnitIds.has(reservation.unitId),
   );
 }

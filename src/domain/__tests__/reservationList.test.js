@@ -30,3 +30,15 @@ test('search results list upcoming reservations, then past ones from the latest'
 
   expect(checkIns).toEqual(['2031-06-20', '2031-06-10', '2031-05-28']);
 });
+
+test('a search result of 365 nights that ends today counts as current', () => {
+  const results = [
+    buildReservation({ checkIn: '2029-01-10', checkOut: '2029-01-12' }),
+    buildReservation({ checkIn: '2030-06-15', checkOut: '2031-06-15' }),
+    buildReservation({ checkIn: '2031-01-10', checkOut: '2031-01-12' }),
+  ];
+
+  const checkIns = orderSearchResults(results, '2031-06-15').map(({ checkIn }) => checkIn);
+
+  expect(checkIns).toEqual(['2030-06-15', '2031-01-10', '2029-01-10']);
+});
