@@ -3,10 +3,11 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { clamp, DAY_WIDTH, getDateAt, getDateX, getRangeWidth, ROW_HEIGHT } from './geometry.js';
 import { widenRange } from './timelineRange.js';
 import {
+  advanceMountedRange,
   FOCUS_X,
   getFocusDate,
-  getMountedRange,
   getMountedRows,
+  getRequiredRange,
   NO_OVERSCAN,
   OVERSCAN,
 } from './windowing.js';
@@ -37,7 +38,8 @@ export function createViewport(store, { periodRange: initialRange, date: initial
   /** The target of the last programmatic scroll, until the owner scrolls. */
   let jumpX = null;
   let idleTimeoutId = null;
-  let isScrollingFast = false;
+  /** -1 or 1 during a fast scroll, and otherwise 0. */
+  let fastDirection = 0;
 
   const getRange = () => store.getState().range;
   const getTargetX = () => jumpX ?? offset.x;
@@ -47,19 +49,26 @@ export function createViewport(store, { periodRange: initialRange, date: initial
 
   function publishState(changes) {
     const state = { ...store.getState(), ...changes };
+    const requiredRange = getRequiredRange(
+      getTargetX(),
+      viewportSize.width,
+      overscan.x,
+      state.range,
+    );
     const nextState = {
       ...state,
       isJumping: jumpX !== null,
       isAtTop: offset.y < 1,
-      firstCellX: isScrollingFast ? null : getFirstCellX(),
-      mountedRange: getMountedRange(getTargetX(), viewportSize.width, overscan.x, state.range),
+      firstCellX: fastDirection === 0 ? getFirstCellX() : null,
+      mountedRange:
+        jumpX === null ? advanceMountedRange(state, requiredRange, fastDirection) : requiredRange,
       mountedRows: getMountedRows(offset.y, viewportSize.height, overscan.y),
     };
     store.setState(replaceEqualDeep(store.getState(), nextState), true);
   }
 
   function handleScrollEnd() {
-    isScrollingFast = false;
+    fastDirection = 0;
     publishState({ idleCellX: getFirstCellX() });
   }
 
@@ -167,7 +176,8 @@ export function createViewport(store, { periodRange: initialRange, date: initial
       if (jumpX !== null && Math.abs(x - jumpX) > Math.max(1, Math.abs(offset.x - jumpX))) {
         jumpX = null;
       }
-      isScrollingFast = jumpX === null && Math.abs(x - offset.x) > FAST_SCROLL_DISTANCE;
+      const isFast = jumpX === null && Math.abs(x - offset.x) > FAST_SCROLL_DISTANCE;
+      fastDirection = isFast ? Math.sign(x - offset.x) : 0;
       offset.x = x;
       restartIdleTimer();
       publishState(

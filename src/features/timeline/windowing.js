@@ -1,12 +1,14 @@
 /** Derives what is shown and mounted from the scroll offset and the size of the viewport. */
-import { DAY_WIDTH, getDateAt, getRangeWidth, ROW_HEIGHT } from './geometry.js';
-import { fromDayIndex, toDayIndex } from '../../domain/dates.js';
+import { DAY_WIDTH, getDateAt, getDateX, getRangeWidth, ROW_HEIGHT } from './geometry.js';
+import { fromDayIndex, isDateInRange, toDayIndex } from '../../domain/dates.js';
 
 /** Distance from the left edge of the viewport to the cell of the focus date. */
 export const FOCUS_X = 2 * DAY_WIDTH;
 /** How far beyond each edge of the viewport views stay mounted. */
-export const OVERSCAN = { x: 5 * DAY_WIDTH, y: 2 * ROW_HEIGHT };
+export const OVERSCAN = { x: 7 * DAY_WIDTH, y: 2 * ROW_HEIGHT };
 export const NO_OVERSCAN = { x: 0, y: 0 };
+/** A fast scroll mounts this much more at once, so that most of its frames render nothing. */
+const LOOKAHEAD_X = 21 * DAY_WIDTH;
 
 /**
  * Returns the date that determines the month in the toolbar. Near either end of `range` its cell
@@ -19,12 +21,28 @@ export function getFocusDate(offsetX, viewportWidth, range) {
   return getDateAt(offsetX + focusX + DAY_WIDTH / 2, range);
 }
 
-/** Advances a date at a time, so that no frame of a scroll mounts more than a few bars. */
-export function getMountedRange(offsetX, viewportWidth, overscanX, range) {
+/** Returns the dates of `range` within `overscanX` of the viewport. */
+export function getRequiredRange(offsetX, viewportWidth, overscanX, range) {
   const cellX = Math.floor(offsetX / DAY_WIDTH) * DAY_WIDTH;
   return {
     start: getDateAt(cellX - overscanX, range),
     end: getDateAt(cellX + DAY_WIDTH + viewportWidth + overscanX, range),
+  };
+}
+
+/**
+ * Returns `mountedRange` while it covers `requiredRange`. Otherwise returns `requiredRange`, extended
+ * by `LOOKAHEAD_X` in `fastDirection`, which is -1, 1, or 0 in a slow scroll.
+ */
+export function advanceMountedRange({ mountedRange, range }, requiredRange, fastDirection) {
+  const { start, end } = requiredRange;
+  if (isDateInRange(start, mountedRange) && isDateInRange(end, mountedRange)) {
+    return mountedRange;
+  }
+  const lookaheadX = fastDirection * LOOKAHEAD_X;
+  return {
+    start: getDateAt(getDateX(start, range) + Math.min(0, lookaheadX), range),
+    end: getDateAt(getDateX(end, range) + Math.max(0, lookaheadX), range),
   };
 }
 

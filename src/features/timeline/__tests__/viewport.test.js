@@ -33,7 +33,7 @@ test('the first layout mounts dates beyond both edges', () => {
 
   viewport.setSize(size);
 
-  expect(getState().mountedRange).toEqual({ start: '2031-06-03', end: '2031-06-21' });
+  expect(getState().mountedRange).toEqual({ start: '2031-06-01', end: '2031-06-23' });
 });
 
 test('a date ten years away mounts as many dates as today does', () => {
@@ -43,7 +43,16 @@ test('a date ten years away mounts as many dates as today does', () => {
   viewport.showDate('2041-06-10');
 
   const { start, end } = getState().mountedRange;
-  expect(countNights(start, end)).toBe(18);
+  expect(countNights(start, end)).toBe(22);
+});
+
+test('a fast scroll mounts three more weeks ahead', () => {
+  const { getState, viewport, size, emitScroll } = setUpViewport();
+  viewport.setSize(size);
+
+  emitScroll(3640);
+
+  expect(getState().mountedRange).toEqual({ start: '2031-06-02', end: '2031-07-15' });
 });
 
 test('only rows near the viewport are mounted', () => {
@@ -109,7 +118,7 @@ test('the scroll events of a jump keep its focus date', () => {
 
 test.each([
   ['2031-06-15', true, 3600, 3800],
-  ['2031-08-20', true, 6240, 6440],
+  ['2031-08-20', true, 6160, 6440],
   ['2031-08-20', false, 6440, 6440],
 ])(
   'a jump to %s with isMotionEnabled=%s animates from %d to %d',

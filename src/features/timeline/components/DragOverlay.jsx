@@ -8,7 +8,7 @@ import { useStyles } from '../../../contexts/ThemeContext.jsx';
 import { useUnitsById } from '../../../hooks/useRecords.js';
 import { getCellsFrame, HEADER_HEIGHT, ROW_HEIGHT } from '../geometry.js';
 import { useTimeline, useTimelineState } from '../TimelineContext.jsx';
-import { getMountedRange, OVERSCAN } from '../windowing.js';
+import { getRequiredRange, OVERSCAN } from '../windowing.js';
 
 function DraggedView({ style, children }) {
   const { dragTranslation } = useTimeline();
@@ -39,7 +39,7 @@ function DraggedBar({ origin: { reservation, rowIndex }, columnWidth, isSlanted 
             top: rowIndex * ROW_HEIGHT - offset.y,
           }}
           parentWidth={Infinity}
-          hatchedRange={getMountedRange(offset.x, viewport.getSize().width, OVERSCAN.x, range)}
+          hatchedRange={getRequiredRange(offset.x, viewport.getSize().width, OVERSCAN.x, range)}
         />
       </DraggedView>
     </View>
