@@ -18,7 +18,9 @@ export default function DoubleTapGuard({ contentKey, children }) {
   }, [contentKey, enabledKey]);
 
   return (
-    <View style={[styles.guard, contentKey !== enabledKey && styles.disabled]}>{children}</View>
+    <View collapsable={false} style={[styles.guard, contentKey !== enabledKey && styles.disabled]}>
+      {children}
+    </View>
   );
 }
 
